@@ -1,0 +1,3 @@
+export const MAX_REQUEST_BODY_BYTES = 1024 * 1024;
+export const MAX_PULL_ROW_COUNT = 500;
+export const MAX_BATCH_RECORD_COUNT = 200;

@@ -1,0 +1,18 @@
+import * as v from 'valibot';
+
+/** Counts Unicode code points. The phone and the server apply every text limit with this count. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+export function createTextSchema(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string('must be a string'),
+    v.check(
+      // The UTF-16 length is an upper bound of the code point count, and is free to read.
+      (text) => text.length <= maxLength || countCharacters(text) <= maxLength,
+      (issue) =>
+        `must have at most ${maxLength} characters, received ${countCharacters(issue.input)}`,
+    ),
+  );
+}

@@ -1,0 +1,45 @@
+import type { VerseRef } from '@faith-journal/domain/bible/verse-ref';
+import type { LocalDate } from '@faith-journal/domain/calendar/local-date';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  Journal: undefined;
+  BibleStudy: undefined;
+  Insights: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  /** With entryId, edits that entry or resumes its draft. Otherwise starts a new entry. */
+  CheckIn: { entryId?: string; localDate?: LocalDate; mood?: number } | undefined;
+  Recommendations: { entryId: string };
+  EntryDetail: { entryId: string };
+  Calendar: undefined;
+  VerseDetail: { ref: VerseRef };
+  GuidedPrayer: { ref: VerseRef };
+  VerseNote: { ref: VerseRef };
+  ChapterReader: { book: string; chapter: number; highlightedRef?: VerseRef };
+  BookPicker: undefined;
+  Helplines: undefined;
+  Settings: undefined;
+  TranslationSettings: undefined;
+  ThemeSettings: undefined;
+  Privacy: undefined;
+  Credits: undefined;
+  Export: undefined;
+  Import: undefined;
+  DeleteAccount: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;
