@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react';
+import type { AppDependencies } from '../ports/app-dependencies';
+
+export const DependenciesContext = createContext<AppDependencies | null>(null);
+
+export function useDependencies(): AppDependencies {
+  const dependencies = useContext(DependenciesContext);
+  if (!dependencies) throw new Error('useDependencies requires a DependenciesContext provider');
+  return dependencies;
+}
