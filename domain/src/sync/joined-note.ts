@@ -1,0 +1,19 @@
+import { countCharacters } from '../text/character-count';
+import { MAX_NOTE_LENGTH } from '../verses/saved-verse';
+
+const NOTE_SEPARATOR = '\n\n· · ·\n\n';
+
+/** Returns a note that contains the text of both. */
+export function joinNotes(first: string | null, second: string | null): string | null {
+  if (!second || first?.includes(second)) return first;
+  if (!first || second.includes(first)) return second;
+  return `${first}${NOTE_SEPARATOR}${second}`;
+}
+
+/**
+ * Applies MAX_NOTE_LENGTH to each part of a joined note. The check needs no stored state, so Undo,
+ * an import and the resend after a restore can all write a joined note that exceeds the limit.
+ */
+export function isNoteWithinLimit(note: string): boolean {
+  return note.split(NOTE_SEPARATOR).every((part) => countCharacters(part) <= MAX_NOTE_LENGTH);
+}
