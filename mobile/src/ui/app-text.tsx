@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useTheme, type ColorName } from './theme';
+import { typography } from './tokens';
+
+export type TextVariant = keyof typeof styles;
+
+/** Like Dynamic Type: running text grows to about 53 pt, headings and labels by less. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  display: 1.45,
+  title: 1.9,
+  scripture: 2.65,
+  reading: 2.8,
+  body: 3.3,
+  label: 2.2,
+  smallLabel: 2.2,
+  caption: 2.5,
+  overline: 2.2,
+};
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[
+        styles[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  smallLabel: { ...typography.caption, fontFamily: typography.label.fontFamily },
+  overline: { ...typography.overline, textTransform: 'uppercase' },
+});

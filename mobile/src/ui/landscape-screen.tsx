@@ -1,0 +1,60 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Hills, HILLS_HEIGHT } from './hills';
+import { getMoodPalette } from './mood-palette';
+import { Stars } from './stars';
+import { SCREEN_PADDING, spacing } from './tokens';
+import { useBottomPadding } from './use-bottom-padding';
+
+interface LandscapeScreenProps {
+  /** Selects the colours. White text is readable on the skies of moods 1 to 5. */
+  mood: number;
+  skyContent: ReactNode;
+  /** Drawn at the bottom centre of the sky, behind the hills. */
+  horizonContent?: ReactNode;
+  /** Content on the ground. */
+  children: ReactNode;
+}
+
+/** A full-screen sky above hills. The sky takes the spare height; the whole screen scrolls. */
+export function LandscapeScreen({
+  mood,
+  skyContent,
+  horizonContent,
+  children,
+}: LandscapeScreenProps): ReactElement {
+  const palette = getMoodPalette(mood);
+  const { top, middle, horizon } = palette.skyColors;
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  const backgroundColor = palette.groundColor;
+  return (
+    <ScrollView bounces={false} style={{ backgroundColor }} contentContainerStyle={styles.content}>
+      <StatusBar style="light" />
+      <LinearGradient
+        colors={[top, middle, horizon]}
+        locations={[0, 0.52, 0.86]}
+        style={[styles.sky, { paddingTop: insets.top }]}
+      >
+        <Stars opacity={horizonContent ? 0.4 : 1} />
+        <View style={styles.horizon}>{horizonContent}</View>
+        <View style={styles.horizon}>
+          <Hills palette={palette} />
+        </View>
+        {skyContent}
+      </LinearGradient>
+      <View style={[styles.ground, { backgroundColor, paddingBottom }]}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  sky: { flexGrow: 1, paddingBottom: HILLS_HEIGHT, overflow: 'hidden' },
+  horizon: { position: 'absolute', right: 0, bottom: 0, left: 0, alignItems: 'center' },
+  // The negative margin hides the seam below the hills.
+  ground: { gap: spacing.lg, marginTop: -1, paddingHorizontal: SCREEN_PADDING },
+});

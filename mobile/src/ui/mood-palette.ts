@@ -1,0 +1,13 @@
+import { MIN_MOOD } from '@faith-journal/domain/entries/mood';
+import tokens from './data/tokens.json';
+
+export type MoodPalette = (typeof tokens.moods)[number];
+
+export const MOOD_PALETTES: readonly MoodPalette[] = tokens.moods;
+
+/** Rounds a fractional mood, such as a daily average, to the nearest palette. */
+export function getMoodPalette(mood: number): MoodPalette {
+  const palette = MOOD_PALETTES[Math.round(mood) - MIN_MOOD];
+  if (!palette) throw new Error(`mood must be from 1 to 10, received ${mood}`);
+  return palette;
+}

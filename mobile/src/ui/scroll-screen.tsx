@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Screen } from './screen';
+import { SCREEN_PADDING, spacing } from './tokens';
+import { useBottomPadding } from './use-bottom-padding';
+
+interface ScrollScreenProps {
+  /** Fixed above the content: a ScreenHeader or a TopBar. */
+  header?: ReactNode;
+  /** Fixed below the content, and above the keyboard while that is open. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function ScrollScreen({
+  header,
+  footer,
+  contentStyle,
+  children,
+}: ScrollScreenProps): ReactElement {
+  const paddingBottom = useBottomPadding();
+  return (
+    <Screen>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.md - paddingBottom}
+        style={styles.container}
+      >
+        {header}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.md },
+});
