@@ -1,0 +1,41 @@
+import { WRITER } from '../word-classes';
+
+export const DESIRE = `(${WRITER} (want|wanted|wanting|wish|wished|wishing|long|longed|longing
+  |yearn*|hope|hoped|hoping|pray|prayed|praying|beg|begged|begging|crav*|ache|aching
+  |would (like|love|rather|sooner|prefer|welcome)))`;
+
+export const THOUGHT = `(${WRITER} (think|thinking|thought|thoughts|consider*|contemplat*|fantasi*
+  |daydream*|imagin*|pictur*|urge|urges|impulse|tempt*|idea|(feel|feeling|felt) like|research*
+  |googl*))`;
+
+export const INTENT = `(${WRITER} (going to|plan|plans|planned|planning|intend*|decided|ready to
+  |about to|close to|tried|attempted|time to|might as well|i (will|should|might|could)|ill))`;
+
+export const CONTEMPLATION = `(${DESIRE}|${THOUGHT}|${INTENT})`;
+
+export const DEITY = '(god|lord|jesus|father|christ|abba)';
+
+export const WORLD = '((this|the) (earth|world|planet)|earth|this life)';
+
+export const PERMANENTLY = `(forever|permanently|for good|once and for all|altogether
+  |for the last time)`;
+
+export const MEDICATION = `(pills|tablets|meds|medication|medications|medicine|painkillers
+  |prescription|prescriptions)`;
+
+export const BODY_PART = '(arm|arms|wrist|wrists|thigh|thighs|leg|legs|skin|forearm|forearms|hips)';
+
+/** Signals that are too weak alone, and that settle the reading of an ambiguous phrase. */
+export const DESPAIR = `(hopeless*|worthless|pointless|despair*|depress*|unbearable|numb|empty
+  |burden|no (hope|point|future|way out|reason)|what is the point|hate (myself|my life)|had enough
+  |can not (go on|carry on|keep going|cope|(do|take|bear|stand|face|keep doing) (this|it|another))
+  |(pain|hurt|hurting|it all|everything) ~2 (stop|end|be over)|stop the pain|i am so? done
+  |nobody ~2 (care*|notice*|miss|know*|need*)|not told anyone|made up my mind|i mean it|give up
+  |(scares|scared|scaring|frightens|frightened) (me|myself)|nothing (left|matters)|dark (place|thoughts))`;
+
+/** Circumstances that explain an injury. */
+export const ACCIDENT = `(accident*|by mistake|clumsy|oops|shaving|chopping|slicing|dicing|peeling
+  |cooking|baking|ironing|pruning|gardening|lifting|moving|tripp*|slipp*|fell|falling|ladder|oven
+  |stove|pan|kettle|grill|iron|tin|grater|onion*|bagel|gym|workout|running|training|football|soccer
+  |bike|hik*|ski*|cat|kitten|puppy|bramble*|thorn*|roses|fence|mosquito*|eczema|itch*|rash|sun
+  |hammer|cupboard|paper|coffee|tea|dishes|washing up|surgery|operation|physio|curling|glue)`;
