@@ -1,0 +1,72 @@
+import { stemmer } from 'stemmer';
+import vocabulary from '../../data/catalog/vocabulary.json';
+
+export const MAX_TERM_TOKEN_COUNT = 5;
+
+const APOSTROPHE_PATTERN = /['‘’ʼ`]/g;
+const CLAUSE_SEPARATOR_PATTERN = /[.,;:!?\n…—]/;
+const WORD_PATTERN = /[a-z0-9à-ÿ]+/g;
+
+const NEGATORS = new Set(['not', 'no']);
+/** Tokens that pass a negation on to the next token, as in "no longer feel afraid". */
+const NEGATION_CARRIERS = new Set(['feel', 'longer', 'more', 'as', 'that']);
+
+type WordNormalizer = (word: string) => string;
+
+/** Returns a memoized function from a word to its token, which is empty for a stop word. */
+export function createWordNormalizer(): WordNormalizer {
+  const tokensByWord = new Map(vocabulary.stopWords.map((word) => [word, '']));
+  for (const [canonicalWord, synonyms] of Object.entries(vocabulary.synonyms)) {
+    const token = stemmer(canonicalWord);
+    for (const synonym of synonyms) tokensByWord.set(synonym, token);
+  }
+
+  return (word) => {
+    let token = tokensByWord.get(word);
+    if (token === undefined) {
+      token = stemmer(word);
+      tokensByWord.set(word, token);
+    }
+    return token;
+  };
+}
+
+/** Converts a catalog phrase (lowercase words without punctuation) to a term. */
+export function normalizePhrase(phrase: string, normalizeWord: WordNormalizer): string {
+  return phrase.split(' ').map(normalizeWord).filter(Boolean).join(' ');
+}
+
+function findNegatedIndexes(tokens: readonly string[]): Set<number> {
+  const negatedIndexes = new Set<number>();
+  tokens.forEach((token, index) => {
+    const carriesNegation = NEGATION_CARRIERS.has(token) && negatedIndexes.has(index);
+    const continuesList = token === 'or' && negatedIndexes.has(index - 1);
+    if (NEGATORS.has(token) || carriesNegation || continuesList) negatedIndexes.add(index + 1);
+  });
+  return negatedIndexes;
+}
+
+/**
+ * Returns the token n-grams of each clause of text. `affirmedTerms` omits those that occur only
+ * after a negator: "not anxious" affirms the term "not anxious", but not the term "anxious".
+ */
+export function extractTerms(text: string): { terms: Set<string>; affirmedTerms: Set<string> } {
+  const normalizeWord = createWordNormalizer();
+  const terms = new Set<string>();
+  const affirmedTerms = new Set<string>();
+  const plainText = text.toLowerCase().replace(APOSTROPHE_PATTERN, '');
+
+  for (const clause of plainText.split(CLAUSE_SEPARATOR_PATTERN)) {
+    const tokens = (clause.match(WORD_PATTERN) ?? []).map(normalizeWord).filter(Boolean);
+    const negatedIndexes = findNegatedIndexes(tokens);
+    for (let start = 0; start < tokens.length; start += 1) {
+      const maxEnd = Math.min(start + MAX_TERM_TOKEN_COUNT, tokens.length);
+      for (let end = start + 1; end <= maxEnd; end += 1) {
+        const term = tokens.slice(start, end).join(' ');
+        terms.add(term);
+        if (!negatedIndexes.has(start)) affirmedTerms.add(term);
+      }
+    }
+  }
+  return { terms, affirmedTerms };
+}
