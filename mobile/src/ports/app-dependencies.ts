@@ -10,6 +10,7 @@ import type { FileTransfer } from './file-transfer';
 import type { Haptics } from './haptics';
 import type { IdGenerator } from './id-generator';
 import type { AccountStores } from './key-value-store';
+import type { NativeAppearance } from './native-appearance';
 import type { Network } from './network';
 import type { NotificationScheduler } from './notification-scheduler';
 import type { Pickers } from './pickers';
@@ -31,6 +32,7 @@ export interface AppDependencies {
   fileTransfer: FileTransfer;
   haptics: Haptics;
   idGenerator: IdGenerator;
+  nativeAppearance: NativeAppearance;
   network: Network;
   notificationScheduler: NotificationScheduler;
   pickers: Pickers;

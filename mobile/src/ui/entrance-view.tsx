@@ -1,7 +1,7 @@
-import { motify } from 'moti/author';
+import { useMotify } from 'moti/author';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { ReduceMotion } from 'react-native-reanimated';
+import type { StyleProp, ViewStyle } from 'react-native';
+import Animated, { ReduceMotion } from 'react-native-reanimated';
 import { FADE_DURATION_MS, useReduceMotion } from './reduce-motion';
 
 const STAGGER_DELAY_MS = 40;
@@ -15,8 +15,6 @@ const FADE = {
   reduceMotion: ReduceMotion.Never,
 } as const;
 const SPRING = { type: 'spring', mass: 1, damping: 20, stiffness: 180 } as const;
-
-const MotiView = motify(View)();
 
 interface EntranceViewProps {
   /** Position in a list. It sets the delay; items after the first eight do not animate. */
@@ -33,14 +31,11 @@ export function EntranceView({ index = 0, style, children }: EntranceViewProps):
   const finalStyle = { opacity: 1, translateY: 0 };
   const staggeredSpring = { ...FADE, delay, translateY: { ...SPRING, delay } };
 
-  return (
-    <MotiView
-      from={index < MAX_ANIMATED_ITEM_COUNT ? initialStyle : finalStyle}
-      animate={finalStyle}
-      transition={isReduceMotionEnabled ? FADE : staggeredSpring}
-      style={style}
-    >
-      {children}
-    </MotiView>
-  );
+  // moti's main entry point imports React Native's deprecated SafeAreaView; this hook does not.
+  const animation = useMotify({
+    from: index < MAX_ANIMATED_ITEM_COUNT ? initialStyle : finalStyle,
+    animate: finalStyle,
+    transition: isReduceMotionEnabled ? FADE : staggeredSpring,
+  });
+  return <Animated.View style={[style, animation.style]}>{children}</Animated.View>;
 }

@@ -20,7 +20,7 @@ export function SwitchRow({
   return (
     <ListRow {...rowProps}>
       <Switch
-        aria-label={rowProps.label}
+        accessibilityLabel={rowProps.label}
         value={value}
         disabled={isDisabled}
         onValueChange={onChange}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, MAX_FONT_SCALES } from './app-text';
+import { Button } from './button';
+import { createStylesHook, ThemeContext, THEMES } from './theme';
+import { radius, spacing } from './tokens';
+
+export interface SnackbarProps {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Dark in both themes. */
+export function Snackbar({ message, action }: SnackbarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <ThemeContext value={THEMES.dark}>
+      <View style={styles.snackbar}>
+        <AppText maxFontSizeMultiplier={MAX_FONT_SCALES.label} style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Button variant="plain" isCompact label={action.label} onPress={action.onPress} />
+        )}
+      </View>
+    </ThemeContext>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, scheme }) => ({
+  snackbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: spacing.xs,
+    borderRadius: radius.control,
+    backgroundColor: scheme === 'light' ? colors.text : colors.primarySoft,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: 10 },
+}));
