@@ -4,6 +4,9 @@ import { VERSE_PLACEHOLDER } from './generated-text';
 export type TextBlock =
   { type: 'verse' } | { type: 'paragraph' | 'heading' | 'question' | 'step'; text: string };
 
+/** Also matches the punctuation around a placeholder that is inside a sentence. */
+const PLACEHOLDER_PATTERN = /["“]?\{\{verse\}\}["”.,]*/g;
+
 const LINE_PREFIXES = [
   { type: 'heading', pattern: /^#+\s+/ },
   { type: 'question', pattern: /^-\s+/ },
@@ -11,21 +14,16 @@ const LINE_PREFIXES = [
 ] as const;
 
 /**
- * Each line of text is one block: "# " starts a study heading, "- " a study question and "1. " a
+ * Each non-empty line is one block: "# " starts a study heading, "- " a study question and "1. " a
  * prayer step; any other line is a paragraph. The verse placeholder is always a separate block.
  */
 export function parseGeneratedText(text: string): TextBlock[] {
   return text
-    .replaceAll(VERSE_PLACEHOLDER, `\n${VERSE_PLACEHOLDER}\n`)
+    .replace(PLACEHOLDER_PATTERN, `\n${VERSE_PLACEHOLDER}\n`)
     .split('\n')
     .map((line) => line.trim())
-    .filter(hasLetter)
+    .filter((line) => line !== '')
     .map(parseLine);
-}
-
-/** False for a blank line, and for punctuation left beside an inline placeholder. */
-function hasLetter(line: string): boolean {
-  return /[a-z]/i.test(line);
 }
 
 function parseLine(line: string): TextBlock {
