@@ -1,0 +1,15 @@
+import { deleteExhaustedJobs } from '../repositories/job-queue';
+import { deleteExpiredSessions } from '../repositories/sessions';
+import { deleteExpiredSignInTokens } from '../repositories/sign-in-tokens';
+import type { Task } from './task';
+
+export const deleteExpiredRowsTask: Task = {
+  name: 'deleteExpiredRows',
+  runner: 'batch',
+  schedule: '7 * * * *',
+  async run({ database: { connection }, clock }) {
+    await deleteExpiredSessions(connection, clock.getCurrentTime());
+    await deleteExpiredSignInTokens(connection, clock.getCurrentTime());
+    await deleteExhaustedJobs(connection);
+  },
+};

@@ -1,0 +1,20 @@
+import { authRouter } from './auth-router';
+import { entriesRouter } from './entries-router';
+import { insightsRouter } from './insights-router';
+import { pushDevicesRouter } from './push-devices-router';
+import { savedRouter } from './saved-router';
+import { syncRouter } from './sync-router';
+import { createRouter } from './trpc';
+import { usersRouter } from './users-router';
+
+export const appRouter = createRouter({
+  auth: authRouter,
+  users: usersRouter,
+  entries: entriesRouter,
+  saved: savedRouter,
+  sync: syncRouter,
+  insights: insightsRouter,
+  pushDevices: pushDevicesRouter,
+});
+
+export type AppRouter = typeof appRouter;

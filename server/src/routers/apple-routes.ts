@@ -1,0 +1,37 @@
+import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
+import { handleIdentityNotification } from '../services/accounts';
+import { ApiError } from '../services/api-error';
+import type { ServerDependencies } from '../services/server-dependencies';
+import { handleWebCallback } from '../services/web-sign-in';
+
+const APP_SIGN_IN_URL = 'faithmoodjournal://sign-in';
+
+const CallbackFormSchema = v.fallback(v.record(v.string(), v.string()), {});
+const NotificationSchema = v.object({ payload: v.string() });
+
+export function registerFormParser(server: FastifyInstance): void {
+  server.addContentTypeParser<string>(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    (_request, body, done) => done(null, Object.fromEntries(new URLSearchParams(body))),
+  );
+}
+
+export function registerAppleRoutes(
+  server: FastifyInstance,
+  dependencies: ServerDependencies,
+): void {
+  registerFormParser(server);
+
+  server.post('/apple/callback', async ({ body }, reply) => {
+    const result = await handleWebCallback(dependencies, v.parse(CallbackFormSchema, body));
+    return reply.redirect(`${APP_SIGN_IN_URL}?${new URLSearchParams(result).toString()}`, 303);
+  });
+
+  server.post('/apple/notifications', async ({ body }, reply) => {
+    if (!v.is(NotificationSchema, body)) throw new ApiError('BAD_REQUEST', 'payload is required');
+    await handleIdentityNotification(dependencies, body.payload);
+    return reply.send();
+  });
+}

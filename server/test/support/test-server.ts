@@ -1,0 +1,111 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { Settings } from '@faith-journal/domain/users/user';
+import { runOnce } from 'graphile-worker';
+import { afterAll, beforeEach, vi } from 'vitest';
+import { startMockAppleServer } from '../../dev/mock-apple-server';
+import { createAppleIdentityProvider } from '../../src/adapters/apple-identity-provider';
+import { createLogger } from '../../src/create-logger';
+import { createServer, type ServerOptions } from '../../src/create-server';
+import { createDatabase } from '../../src/database/database';
+import { createRunnerOptions } from '../../src/jobs/runner-options';
+import { TASKS } from '../../src/jobs/tasks';
+import { createFakeTextModel } from '../fake-text-model';
+import { createFakeVerseSource } from '../fake-verse-source';
+import { createApiClient } from './api-client';
+import { createTestClock } from './test-clock';
+import { createTestDatabase } from './test-database';
+
+// Every test user signs in from the same address.
+const DEFAULT_OPTIONS = { rateLimits: { signInsPerMinute: 10_000 } };
+
+/**
+ * Starts the real server on its own database. Await it once, at the top of a test file. Each test
+ * starts with no users, jobs or logs, and with the clock and the fakes reset. Jobs run only in
+ * runJobs.
+ */
+export async function setUpTestServer(options: ServerOptions = DEFAULT_OPTIONS) {
+  const clock = createTestClock();
+  const logs: Record<string, unknown>[] = [];
+  const logger = createLogger({ write: (line) => logs.push(JSON.parse(line)) });
+  const apple = await startMockAppleServer(clock);
+  const databaseUrl = await createTestDatabase();
+  const encryptionKey = randomBytes(32);
+  const database = createDatabase({ url: databaseUrl, poolSize: 5, encryptionKey, logger });
+  const dependencies = {
+    database,
+    clock,
+    logger,
+    identityProvider: createAppleIdentityProvider(apple.adapterOptions),
+    textModel: createFakeTextModel(),
+    verseSources: { ESV: createFakeVerseSource(), NIV: createFakeVerseSource() },
+  };
+  const server = await createServer(dependencies, options);
+  const serverUrl = await server.listen({ host: '127.0.0.1', port: 0 });
+  const anonymousApi = createApiClient(serverUrl);
+
+  beforeEach(async () => {
+    vi.resetAllMocks();
+    clock.setTime();
+    logs.length = 0;
+    await database.pool.query(`
+      delete from users; delete from sessions; delete from sign_in_tokens; delete from verse_texts;
+      delete from graphile_worker._private_jobs`);
+  });
+
+  afterAll(async () => {
+    await Promise.all([server.close(), apple.close()]);
+    await database.pool.end();
+  });
+
+  /** Returns a valid input for auth.signInWithApple. claims override the identity token's. */
+  async function buildSignInRequest(claims = {}) {
+    const { nonce } = await anonymousApi.auth.createNonce.mutate();
+    const tokenClaims = { sub: randomUUID(), nonce, ...claims };
+    return {
+      identityToken: await apple.signToken(tokenClaims),
+      authorizationCode: apple.createAuthorizationCode(tokenClaims),
+      nonce,
+      timezone: 'America/Chicago',
+    };
+  }
+
+  /** Signs in over HTTP. Pass the id of an existing user to get a second device of theirs. */
+  async function createTestUser({
+    id = randomUUID(),
+    ...settings
+  }: Partial<Settings> & { id?: string } = {}) {
+    const request = await buildSignInRequest({ sub: id });
+    const { token } = await anonymousApi.auth.signInWithApple.mutate(request);
+    const api = createApiClient(serverUrl, token);
+    await api.users.updateSettings.mutate(settings);
+    const { syncEpoch } = await api.sync.getEpoch.query();
+    const pullChanges = (cursor = 0, limit?: number) =>
+      api.sync.pullChanges.query({ syncEpoch, cursor, limit });
+    return { id, token, api, syncEpoch, pullChanges };
+  }
+
+  /** Runs every job that is due, including those that the jobs enqueue. */
+  function runJobs() {
+    return runOnce(createRunnerOptions(dependencies, TASKS));
+  }
+
+  async function listJobs() {
+    const { rows } = await database.pool.query('select * from graphile_worker.jobs order by id');
+    return rows;
+  }
+
+  return {
+    ...dependencies,
+    dependencies,
+    logs,
+    apple,
+    serverUrl,
+    databaseUrl,
+    encryptionKey,
+    anonymousApi,
+    buildSignInRequest,
+    createTestUser,
+    runJobs,
+    listJobs,
+  };
+}
