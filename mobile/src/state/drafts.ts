@@ -1,0 +1,47 @@
+import type { LocalDate } from '@faith-journal/domain/calendar/local-date';
+import type { Draft } from '../storage/draft';
+import type { Account } from './account';
+import { readDeviceState } from './device-state';
+
+const INITIAL_MOOD = 5;
+
+export interface DraftOptions {
+  /** Resumes this entry's draft, or starts an edit of the entry. */
+  entryId?: string;
+  /** Initial values of a new entry. */
+  localDate?: LocalDate;
+  mood?: number;
+}
+
+/** Stores nothing: a draft exists from its first writeDraft. */
+export function openDraft({ storage, ports }: Account, options: DraftOptions = {}): Draft {
+  const storedDraft = options.entryId && storage.drafts.getRecord(options.entryId);
+  if (storedDraft) return storedDraft;
+
+  const writeId = ports.idGenerator.createUuid();
+  const baseEntry = options.entryId && storage.entries.getEntryById(options.entryId);
+  if (baseEntry) {
+    const { id, localDate, mood, tags, text } = baseEntry;
+    return { entryId: id, writeId, baseEntry, localDate, mood, tags, text };
+  }
+  const { localDate = readDeviceState(ports).localDateTime.localDate, mood = INITIAL_MOOD } =
+    options;
+  return { entryId: writeId, writeId, baseEntry: null, localDate, mood, tags: [], text: '' };
+}
+
+/** Notifies no subscriber, so that typing renders only the editor. */
+export function writeDraft(account: Account, draft: Draft): void {
+  account.storage.drafts.setRecord(draft.entryId, draft);
+}
+
+export function discardDraft(account: Account, entryId: string): void {
+  account.storage.drafts.removeRecord(entryId);
+  account.notifyChange();
+}
+
+/** Newest date first. */
+export function listDrafts({ storage }: Account): Draft[] {
+  return storage.drafts
+    .listRecords()
+    .sort((first, second) => second.localDate.localeCompare(first.localDate));
+}

@@ -1,0 +1,91 @@
+import type { Entry } from '@faith-journal/domain/entries/entry';
+import {
+  createImportedEntry,
+  createImportedVerse,
+  type ImportOptions,
+} from '@faith-journal/domain/import/imported-records';
+import type { ImportPlan } from '@faith-journal/domain/import/plan-import';
+import type { SavedVerse, SavedVerseRecord } from '@faith-journal/domain/verses/saved-verse';
+import * as v from 'valibot';
+import type { Account } from './account';
+import { listEntries } from './entry-queries';
+import { processInChunks } from './process-in-chunks';
+import { publishWrite } from './publish-write';
+import { listSavedVerseRecords, listSavedVerses, queueSavedVerse } from './saved-verses';
+
+type ProgressListener = (processedCount: number, totalCount: number) => void;
+
+export interface Journal {
+  /** Newest first, including unsynced entries. */
+  entries: Entry[];
+  savedVerses: SavedVerse[];
+  /** Includes tombstones, which planImport needs. */
+  savedVerseRecords: SavedVerseRecord[];
+}
+
+export async function readJournal(
+  account: Account,
+  onProgress?: ProgressListener,
+): Promise<Journal> {
+  const { entries } = account.storage;
+  const index = entries.getIndex();
+  let processedCount = 0;
+  await processInChunks(index.entryKeys, account.stopSignal, (entryKeys) => {
+    listEntries(index, entryKeys);
+    processedCount += entryKeys.length;
+    onProgress?.(processedCount, index.entryKeys.length);
+  });
+  // The chunks only fill the parse cache. A sync between two of them can change the index.
+  const currentIndex = entries.getIndex();
+  return {
+    entries: listEntries(currentIndex, currentIndex.entryKeys),
+    savedVerses: listSavedVerses(account),
+    savedVerseRecords: listSavedVerseRecords(account),
+  };
+}
+
+/**
+ * Queues the plan's records and resolves the number that failed validation. Rejects when a storage
+ * write fails; the records stored until then are kept.
+ */
+export async function importJournal(
+  account: Account,
+  plan: Pick<ImportPlan, 'entries' | 'savedVerses'>,
+  moodsByName: ImportOptions['moodsByName'],
+  onProgress?: ProgressListener,
+): Promise<{ invalidCount: number }> {
+  const { ports, storage } = account;
+  const { timeZone } = ports.deviceLocale.getLocaleSettings();
+  const createUuid = (): string => ports.idGenerator.createUuid();
+  let processedCount = 0;
+  let invalidCount = 0;
+
+  function queueItems<Item>(items: Item[], queueItem: (item: Item) => void): Promise<void> {
+    return processInChunks(items, account.stopSignal, (chunk) => {
+      for (const item of chunk) {
+        try {
+          queueItem(item);
+        } catch (error) {
+          if (!v.isValiError(error)) throw error;
+          invalidCount += 1;
+        }
+      }
+      processedCount += chunk.length;
+      onProgress?.(processedCount, plan.entries.length + plan.savedVerses.length);
+    });
+  }
+
+  try {
+    await queueItems(plan.entries, (entry) =>
+      storage.entries.queueImportedEntry(
+        createImportedEntry(entry, { moodsByName, timeZone, createUuid }),
+      ),
+    );
+    await queueItems(plan.savedVerses, (verse) =>
+      queueSavedVerse(account, createImportedVerse(verse, createUuid)),
+    );
+  } finally {
+    publishWrite(account);
+  }
+  return { invalidCount };
+}

@@ -1,0 +1,49 @@
+import type { VerseRef } from '@faith-journal/domain/bible/verse-ref';
+import { calculateSettingIndex } from '@faith-journal/domain/verses/story-settings';
+import { useCallback, useEffect } from 'react';
+import { useAccount, useAccountSelector } from './account-context';
+import { ensureDailyVerse, ensureFallbackDailyVerse, getDailyRef } from './daily-verse';
+import { useAccountCreationDate, useToday } from './use-local-time';
+import { useRequest } from './use-request';
+import { useResultPolling } from './use-result-polling';
+import { useSyncFailure } from './use-sync-status';
+
+/** How long Home waits for a server that has not answered at all. */
+const FALLBACK_DELAY_MS = 5000;
+
+export interface TodaysVerse {
+  /** Null while the server chooses it. */
+  ref: VerseRef | null;
+  settingIndex: number;
+  /** True while ref is the phone's own choice, which the server's verse will replace. */
+  isFallback: boolean;
+}
+
+/** Requests today's verse if the phone lacks it, and changes at midnight. */
+export function useDailyVerse(): TodaysVerse {
+  const account = useAccount();
+  const today = useToday();
+  const creationDate = useAccountCreationDate();
+  const syncFailure = useSyncFailure();
+  const row = useAccountSelector(({ storage }) => storage.dailyVerses.getRecord(today));
+  const ref = useAccountSelector(() => getDailyRef(account, today));
+  const state = row?.state;
+
+  const request = useCallback(() => ensureDailyVerse(account, today), [account, today]);
+  const result = useRequest(state === 'ready' ? null : request);
+  useResultPolling(state === 'pending');
+
+  const hasFailed = state === 'failed' || syncFailure !== null || result?.failure !== undefined;
+  useEffect(() => {
+    if (ref || (state === 'pending' && !hasFailed)) return;
+    const delayMs = hasFailed ? 0 : FALLBACK_DELAY_MS;
+    const timer = setTimeout(() => ensureFallbackDailyVerse(account, today), delayMs);
+    return () => clearTimeout(timer);
+  }, [account, today, ref, state, hasFailed]);
+
+  return {
+    ref,
+    settingIndex: row?.settingIndex ?? calculateSettingIndex(creationDate, today),
+    isFallback: ref !== null && state !== 'ready',
+  };
+}
