@@ -5,6 +5,7 @@ export const MAX_TERM_TOKEN_COUNT = 5;
 
 const APOSTROPHE_PATTERN = /['‘’ʼ`]/g;
 const CLAUSE_SEPARATOR_PATTERN = /[.,;:!?\n…—]/;
+const SPLIT_WORD_PATTERN = /\b(?:no one|no-one|any more|can not)\b/g;
 const WORD_PATTERN = /[a-z0-9à-ÿ]+/g;
 
 const NEGATORS = new Set(['not', 'no']);
@@ -16,8 +17,10 @@ type WordNormalizer = (word: string) => string;
 /** Returns a memoized function from a word to its token, which is empty for a stop word. */
 export function createWordNormalizer(): WordNormalizer {
   const tokensByWord = new Map(vocabulary.stopWords.map((word) => [word, '']));
+  // Stemming would merge these with unrelated words, such as "finals" with "finally".
+  for (const word of vocabulary.unstemmedWords) tokensByWord.set(word, word);
   for (const [canonicalWord, synonyms] of Object.entries(vocabulary.synonyms)) {
-    const token = stemmer(canonicalWord);
+    const token = tokensByWord.get(canonicalWord) ?? stemmer(canonicalWord);
     for (const synonym of synonyms) tokensByWord.set(synonym, token);
   }
 
@@ -54,7 +57,10 @@ export function extractTerms(text: string): { terms: Set<string>; affirmedTerms:
   const normalizeWord = createWordNormalizer();
   const terms = new Set<string>();
   const affirmedTerms = new Set<string>();
-  const plainText = text.toLowerCase().replace(APOSTROPHE_PATTERN, '');
+  const plainText = text
+    .toLowerCase()
+    .replace(APOSTROPHE_PATTERN, '')
+    .replace(SPLIT_WORD_PATTERN, (splitWord) => splitWord.replace(/[ -]/, ''));
 
   for (const clause of plainText.split(CLAUSE_SEPARATOR_PATTERN)) {
     const tokens = (clause.match(WORD_PATTERN) ?? []).map(normalizeWord).filter(Boolean);
