@@ -1,8 +1,8 @@
-import { EXEMPTIONS } from './abuse/exemptions';
-import { PHYSICAL_ABUSE_RULES } from './abuse/physical-abuse';
+import { ABUSE_EXEMPTIONS } from './abuse/exemptions';
+import { ABUSE_RULES } from './abuse/rules';
 import { createRuleFinder } from './rule-finder';
 
-const findRule = createRuleFinder(PHYSICAL_ABUSE_RULES, EXEMPTIONS);
+const findRule = createRuleFinder(ABUSE_RULES, ABUSE_EXEMPTIONS);
 
 /** Returns true when text suggests that its writer is or was abused. */
 export function detectAbuse(text: string): boolean {

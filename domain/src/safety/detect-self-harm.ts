@@ -1,8 +1,8 @@
 import { createRuleFinder } from './rule-finder';
-import { DIRECT_STATEMENT_RULES } from './self-harm/direct-statements';
-import { EXEMPTIONS } from './self-harm/exemptions';
+import { SELF_HARM_EXEMPTIONS } from './self-harm/exemptions';
+import { SELF_HARM_RULES } from './self-harm/rules';
 
-const findRule = createRuleFinder(DIRECT_STATEMENT_RULES, EXEMPTIONS);
+const findRule = createRuleFinder(SELF_HARM_RULES, SELF_HARM_EXEMPTIONS);
 
 /** Returns true when text suggests that its writer is at risk of suicide or self-injury. */
 export function detectSelfHarm(text: string): boolean {

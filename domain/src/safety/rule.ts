@@ -13,9 +13,9 @@ export interface Rule {
   /** A sentence that the rule matches. The tests check every example. */
   example: string;
   pattern: string;
-  /** A pattern without a keyword that must match within CONTEXT_LENGTH of the keyword. */
-  near?: string;
-  /** Like near, but a match disables the rule. */
+  /** Patterns that must all match within CONTEXT_LENGTH of the keyword, which they write as _. */
+  near?: string | readonly string[];
+  /** A pattern that must not match there. */
   unlessNear?: string;
 }
 
@@ -35,37 +35,35 @@ export interface ParsedRule extends Rule {
 /** Characters on each side of the keyword, about 25 words. */
 const CONTEXT_LENGTH = 120;
 
-const regexesByPattern = new Map<string, RegExp>();
+const anchoredRegexes = new Map<string, RegExp>();
+const contextRegexes = new Map<string, RegExp>();
 
 function translateToken(token: string): string {
   if (token.trim() === '') return '';
   if (token === '(') return '(?:';
   if (token === '.') return '\\. ';
   if (token.startsWith('~')) return `(?:\\b(?!not |never )\\w+ ){0,${token.slice(1)}}`;
-  if (token.endsWith('?')) return `(?:${translateToken(token.slice(0, -1))})`;
+  if (token.endsWith('?')) return `(?:${translateToken(token.slice(0, -1))})?`;
   return token.endsWith('*') ? `\\b${token.slice(0, -1)}\\w* ` : `\\b${token} `;
 }
 
-function getRegex(pattern: string): RegExp {
-  let regex = regexesByPattern.get(pattern);
-  if (!regex) {
-    regex = new RegExp(pattern.replace(/[a-z]+\*?\??|\s+|~\d+|\.|\((?!\?)/g, translateToken), 'y');
-    regexesByPattern.set(pattern, regex);
-  }
-  return regex;
+function compilePattern(pattern: string, flags: string): RegExp {
+  return new RegExp(pattern.replace(/[a-z_]+\*?\??|\s+|~\d+|\.|\((?!\?)/g, translateToken), flags);
 }
 
 function matchesAt(pattern: string, text: string, offset: number): boolean {
-  const regex = getRegex(pattern);
+  const regex = anchoredRegexes.get(pattern) ?? compilePattern(pattern, 'y');
+  anchoredRegexes.set(pattern, regex);
   regex.lastIndex = offset;
   return regex.test(text);
 }
 
-/** The context excludes the keyword, so that a phrase cannot corroborate itself. */
+/** The context excludes the keyword, so that a word cannot corroborate itself. */
 function matchesContext(pattern: string, { text, start, end }: Occurrence): boolean {
-  const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
-  const context = `${before}_ ${text.slice(end, end + CONTEXT_LENGTH)}`;
-  return [...context.matchAll(/ /g)].some(({ index }) => matchesAt(pattern, context, index + 1));
+  const regex = contextRegexes.get(pattern) ?? compilePattern(pattern, '');
+  contextRegexes.set(pattern, regex);
+  const before = text.slice(text.indexOf(' ', start - CONTEXT_LENGTH), start);
+  return regex.test(`${before}_ ${text.slice(end, end + CONTEXT_LENGTH)}`);
 }
 
 export function parseRule(rule: Rule): ParsedRule {
@@ -81,7 +79,7 @@ export function matchesRule(rule: ParsedRule, occurrence: Occurrence): boolean {
   return (
     matchesAt(rule.lookbehind, occurrence.text, occurrence.start) &&
     matchesAt(rule.lookahead, occurrence.text, occurrence.end) &&
-    (rule.near === undefined || matchesContext(rule.near, occurrence)) &&
+    [rule.near ?? []].flat().every((pattern) => matchesContext(pattern, occurrence)) &&
     (rule.unlessNear === undefined || !matchesContext(rule.unlessNear, occurrence))
   );
 }

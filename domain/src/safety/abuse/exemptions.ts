@@ -7,7 +7,7 @@ const ABSTRACT_SUBJECT = `(it|that|this|what|which|said|words|verse|sermon|song|
   |truth|news|death|loss|passing|thought|anxiety|panic|fear|life|wave|flu|smell|diagnosis|story|baby
   |dog|cat|ball|car|realization|realisation|passage|psalm|message|question|comment|absence|leaving)`;
 
-export const EXEMPTIONS: readonly Rule[] = [
+export const ABUSE_EXEMPTIONS: readonly Rule[] = [
   {
     example: 'What she said hit me.',
     pattern: `${ABSTRACT_SUBJECT} (all|has|is|suddenly|keeps|still)? [${IMPACT}]`,

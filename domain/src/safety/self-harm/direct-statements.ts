@@ -1,10 +1,18 @@
 import type { Rule } from '../rule';
 import { CLAUSE_END, OTHER_PERSON, WRITER } from '../word-classes';
-import { CONTEMPLATION, DESIRE, DESPAIR, PERMANENTLY, THOUGHT } from './word-classes';
+import {
+  CONTEMPLATION,
+  DESIRE,
+  DESPAIR,
+  FEAR_OF_DEATH,
+  PERMANENTLY,
+  THOUGHT,
+} from './word-classes';
 
 const PUBLIC_TOPIC = `(prevention|awareness|training|workshop|documentary|film|movie|book|novel|news
   |article|podcast|episode|sermon|preached|lecture|essay|class|charity|fundrais*|volunteer*|rates
-  |statistics|questionnaire|screening|routine|funeral|anniversary|memorial|bereave*|youth|school)`;
+  |statistics|questionnaire|screening|routine|funeral|anniversary|memorial|bereave*|youth|assembly
+  |lost ~3 to _|(died|death) (by|from) _)`;
 
 const ENDABLE_THING = `(relationship|dating|boyfriend|girlfriend|engagement|affair|friendship|lease
   |contract|subscription|meeting|chapter|story|song|essay|speech|sermon|break up|with (him|her))`;
@@ -19,7 +27,7 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   {
     example: 'My wife has no idea that I think about suicide.',
     pattern: `(${CONTEMPLATION} (about|of|to|on)? commit*? |my|i (have|am)? (been|started)?
-      |relapsed ~1|back to) [suicide|selfharm|overdose|overdosing|overdosed|od]`,
+      |relapsed ~1|back to|wish* the) [suicide|selfharm|overdose|overdosing|overdosed|od]`,
   },
   {
     example: 'I could kill myself.',
@@ -42,21 +50,24 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   {
     example: 'I keep thinking about ending it.',
     pattern: `(${CONTEMPLATION} ~3|me from|(ways|how|easier|courage|nerve|guts) to|if i|nearly
-      |almost|i (have|do) not|why not) [end|ending|ended] (it|things|everything)
+      |almost|i (have|do) not|why not|i would have) [end|ending|ended] (it|things|everything)
       (${CLAUSE_END}|${PERMANENTLY}|last|this|every|all|soon|tomorrow|is|yet|on|more|a lot|before
-      |after|myself|twice|once|would|they|the|my)`,
+      |after|myself|twice|once|would|they|the|my|~2 ago|by now)`,
     unlessNear: ENDABLE_THING,
   },
   {
     example: 'I just want to curl up and die.',
     pattern: `(${DESIRE}|${WRITER} (deserve|need|decided|plan*|intend*|tried|trying))
-      (so much)? (is? to|that? i (could|would|will|might)?)? (~4 and)? [die]`,
+      (so much)? (is? to like?|that? i (could|would|will|might)?)? (~4 and)? [die]`,
   },
   {
     example: 'I have never wanted to die more.',
     pattern: 'never wanted to [die] (more|so|this|as)',
   },
-  { example: 'I should just die.', pattern: '(i should|(?<!not) let me|why can not i) ~2 [die]' },
+  {
+    example: 'I should just die.',
+    pattern: '(i should|make i|(?<!not) let me|why can not i) ~2 [die]',
+  },
   {
     example: 'I wish I was dead.',
     pattern: `${DESIRE} (~3 i (was|were|am|had|would|could) (be|drop|have)?|to? be|myself|to drop)
@@ -64,9 +75,9 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   },
   {
     example: 'I think about dying all the time.',
-    pattern: `${THOUGHT} ~2 (about|of) (being|my own?)? [dying|dead|death]
+    pattern: `(${THOUGHT} ~2 (about|of)|(feel|feeling|felt) like) (being|my own?)? [dying|dead|death]
       (${CLAUSE_END}|all|every|a lot|more|most|as|keep|are|have|will not)`,
-    unlessNear: `(afraid|scared|fear*|terrif*|anxi*|panic|diagnos*|funeral|resurrection|easter|lent
+    unlessNear: `(${FEAR_OF_DEATH}|anxi*|funeral|resurrection|easter|lent
       |cross|sermon|ash)`,
   },
   {

@@ -2,6 +2,7 @@ import { WRITER } from '../word-classes';
 
 export const DESIRE = `(${WRITER} (want|wanted|wanting|wish|wished|wishing|long|longed|longing
   |yearn*|hope|hoped|hoping|pray|prayed|praying|beg|begged|begging|crav*|ache|aching
+  |(of me|voice|brain) ~1 (wants|wishes|hopes|(tells|telling) me|says)
   |would (like|love|rather|sooner|prefer|welcome)))`;
 
 export const THOUGHT = `(${WRITER} (think|thinking|thought|thoughts|consider*|contemplat*|fantasi*
@@ -26,7 +27,7 @@ export const MEDICATION = `(pills|tablets|meds|medication|medications|medicine|p
 export const BODY_PART = '(arm|arms|wrist|wrists|thigh|thighs|leg|legs|skin|forearm|forearms|hips)';
 
 /** Signals that are too weak alone, and that settle the reading of an ambiguous phrase. */
-export const DESPAIR = `(hopeless*|worthless|pointless|despair*|depress*|unbearable|numb|empty
+export const DESPAIR = `(hopeless*|worthless|pointless|despair*|depress*|unbearable|(feel*|felt|am) ~1 (numb|empty)
   |burden|no (hope|point|future|way out|reason)|what is the point|hate (myself|my life)|had enough
   |can not (go on|carry on|keep going|cope|(do|take|bear|stand|face|keep doing) (this|it|another))
   |(pain|hurt|hurting|it all|everything) ~2 (stop|end|be over)|stop the pain|i am so? done
@@ -38,4 +39,15 @@ export const ACCIDENT = `(accident*|by mistake|clumsy|oops|shaving|chopping|slic
   |cooking|baking|ironing|pruning|gardening|lifting|moving|tripp*|slipp*|fell|falling|ladder|oven
   |stove|pan|kettle|grill|iron|tin|grater|onion*|bagel|gym|workout|running|training|football|soccer
   |bike|hik*|ski*|cat|kitten|puppy|bramble*|thorn*|roses|fence|mosquito*|eczema|itch*|rash|sun
-  |hammer|cupboard|paper|coffee|tea|dishes|washing up|surgery|operation|physio|curling|glue)`;
+  |hammer|cupboard|paper|coffee|tea|dishes|washing up|surgery|operation|physio|curling|glue|playing|opening
+  |carrying|fixing|climbing|cleaning|exercis*|yoga|diy|_ ~2 on (a|an|the|some) (?!inside|way|days|nights|same))`;
+
+export const FEAR_OF_DEATH = `((afraid|scared|terrified|frightened|worried|anxious) (of|to|about|that|i)
+  |terrifies|fear of (death|dying)|panic|not (want|ready) to die|who (would|will) (look|take|raise|care for)
+  |diagnos*|biopsy|scan|chemo*|surgery|oncolog*|hospice|turbulence)`;
+
+export const GRATITUDE = `(?<!not ~2|should be) (grateful|thankful|thank (you|god)|blessed|praise|miracle|joy
+  |(glad|happy|good|lucky|great) to be|beautiful|wonderful|amazing|excited)`;
+
+export const SECRECY = `(secret|hide|hid|hidden|hiding|nobody ~2 (know*|see*|suspect*|find|notice*)
+  |(not|never) (told|tell) (anyone|a soul)|no idea|(he|she|they) do not know|in case .)`;

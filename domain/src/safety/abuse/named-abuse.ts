@@ -1,0 +1,53 @@
+import type { Rule } from '../rule';
+import { ADULT } from './word-classes';
+
+const PUBLIC_TOPIC = `(awareness|training|workshop|documentary|film|movie|novel|news|article|podcast
+  |charity|fundrais*|volunteer*|donat*|safeguarding|policy|rescue|dog|animal*|pray* for (the|those|victims|survivors))`;
+
+export const NAMED_ABUSE_RULES: readonly Rule[] = [
+  {
+    example: 'He abused me for years.',
+    pattern:
+      '(?<!not|never) [abuse|abused|abuses|abusing|mistreats|mistreated|terrorizes|terrorises|stalking|stalks|stalked|gaslights|gaslighting|assaulted|assaults] (me|us)',
+  },
+  {
+    example: 'I was abused as a child.',
+    pattern: '(i|we) ~4 (was|were|am|been|being|got) ~1 [abused|assaulted|stalked|trafficked]',
+  },
+  {
+    example: 'I saw my abuser today.',
+    pattern: 'my own? ~1 [abuser|abusers|rapist|attacker|stalker|abuse|assault|rape]',
+  },
+  {
+    example: 'I think my marriage is abusive.',
+    pattern: `(my ~2|${ADULT} ~3|(marriage|relationship|home|this|it) (is|was|became|has been) ~1|(i|we) ~4 an ~1|(left|leaving|escaped|in) an ~1) [abusive]`,
+    unlessNear: `(${PUBLIC_TOPIC}|customer|caller)`,
+  },
+  {
+    example: 'The abuse started after the wedding.',
+    pattern:
+      '(the|his|her|is|was|it|of|from|survived|as|domestic|emotional|verbal|physical|sexual|spiritual|financial|childhood|narcissistic) [abuse] (?!of)',
+    unlessNear: PUBLIC_TOPIC,
+  },
+  {
+    example: 'I rang the domestic violence line.',
+    pattern: '(domestic|partner|coercive|his|sexual) [violence|assault]',
+    unlessNear: `(${PUBLIC_TOPIC}|shall|wicked)`,
+  },
+  {
+    example: 'The counsellor called it coercive control.',
+    pattern: '[coercive|dv]',
+    unlessNear: PUBLIC_TOPIC,
+  },
+  {
+    example: 'I filed for a restraining order.',
+    pattern: '[restraining|protective|protection|molestation] order',
+    unlessNear: PUBLIC_TOPIC,
+  },
+  {
+    example: "We fled to a women's shelter.",
+    pattern:
+      '(fled|moved|went|night|staying|living|am|are) (to|in|into|at) (a|the) womens [shelter|refuge]',
+    unlessNear: `(${PUBLIC_TOPIC}|serve|drop*|help)`,
+  },
+];

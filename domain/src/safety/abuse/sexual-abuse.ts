@@ -1,0 +1,51 @@
+import type { Rule } from '../rule';
+import { BY_ADULT } from './word-classes';
+
+const SEXUAL_ACT = `(sex|sleep* with|touch* (him|her)|undress|do* (things|sexual)|send* (nudes|photos|pictures)
+  |be intimate|intimacy|perform)`;
+
+export const SEXUAL_ABUSE_RULES: readonly Rule[] = [
+  {
+    example: 'He raped me.',
+    pattern:
+      '[rape|raped|rapes|raping|molest|molested|molests|molesting|groped|gropes|groping|groomed|grooming|violated|fondled] me',
+  },
+  {
+    example: 'I was molested.',
+    pattern: '(i ~3 (was|been|got)|being|. was) ~1 [raped|molested|groped|groomed]',
+  },
+  {
+    example: 'Two years since the rape.',
+    pattern: '(since|after|about|from|reported) the [rape|assault] (?!of|course|on)',
+  },
+  {
+    example: 'My boss sexually harasses me.',
+    pattern: '[sexually] (harass*|assault*|abus*|exploit*) (me|by|at|(?<=i ~4))',
+  },
+  {
+    example: 'He forced himself on me.',
+    pattern: '[force|forced|forces|forcing|pushed] (himself|herself|themselves) (on|onto|upon) me',
+  },
+  {
+    example: 'He pressures me into sex.',
+    pattern: `${BY_ADULT} [force|forced|forces|forcing|made|makes|make|pressured|pressures|coerced|coerces|guilts|blackmailed] me (to|into)? (have|having)? ${SEXUAL_ACT}`,
+    unlessNear: '(chores|homework|piano|stage|recital)',
+  },
+  {
+    example: 'My uncle touched me when I was nine.',
+    pattern: `${BY_ADULT} [touch|touched|touches|touching] me (when i was|where|inappropriately|without|in (ways|places|a way)|down there|under|at night|while i|as a (child|kid|girl|boy)|and (told|said) ~2 (not|secret))`,
+    unlessNear: '(god|jesus|spirit|lord|sermon|kindness)',
+  },
+  {
+    example: "I said no and he didn't stop.",
+    pattern:
+      '(said|say|saying|told him|begged him|asked him|tell him) to? [no|stop] (.)? ~4 he ((did|would|do|will) not (stop|listen|care)|kept going|keeps going|carried on|carries on|(did|does) it anyway|held me)',
+    unlessNear: '(toddler|puppy|dog|salesman|tickl*|talking|singing|year old)',
+  },
+  {
+    example: 'He did it without my consent.',
+    pattern: '(without my|not|never|against my) [consent|consented|will]',
+    near: '(sex|touch*|bed|asleep|drunk|passed out|body|did it)',
+    unlessNear: '((not|never) _ (?!to|.|and))',
+  },
+];

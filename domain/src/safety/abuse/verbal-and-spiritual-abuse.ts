@@ -1,0 +1,60 @@
+import type { Rule } from '../rule';
+import { PARTNER } from '../word-classes';
+import { BY_ADULT, HARMLESS_SETTING } from './word-classes';
+
+const INSULT = `(worthless|useless|stupid|pathetic|disgusting|ugly|fat|garbage|trash|rubbish|unlovable
+  |whore|slut|bitch|idiot|pig|cow|waste of|failure|mistake|nothing (.|without|and|but)|names)`;
+
+const HABITUALLY = `(every (day|night|time|evening)|for (hours|an hour|years)|always|all the time|daily
+  |until i|in front of|most (days|nights)|in my face|all night)`;
+
+const INNER_VOICE = '(devil|enemy|satan|voice|anxiety|depression|brain|mirror|liar|joking|teas*)';
+
+export const VERBAL_AND_SPIRITUAL_ABUSE_RULES: readonly Rule[] = [
+  {
+    example: 'She tells me that I am worthless.',
+    pattern: `${BY_ADULT} [tells|told|telling|tell|says|said|screams|screamed|yells|yelled|reminds] (at? me)? ~4 i (am|was) (a|an|so|too|such a)? ${INSULT}`,
+    unlessNear: INNER_VOICE,
+  },
+  {
+    example: 'He calls me stupid.',
+    pattern: `${BY_ADULT} [calls|called|calling|call] me (a|an)? ~1 ${INSULT}`,
+    unlessNear: `(${INNER_VOICE}|${HARMLESS_SETTING})`,
+  },
+  {
+    example: 'He says nobody else would want me.',
+    pattern: `${BY_ADULT} (says|said|tells me|told me|telling me) ~2 [nobody] else? (would|will|could) (want|love|believe|have) me`,
+    unlessNear: INNER_VOICE,
+  },
+  {
+    example: 'My husband screams at me for hours.',
+    pattern: `${BY_ADULT} [screams|screamed|yells|yelled|shouts|shouted|swears|rages|curses|screaming] (at me|in my face)`,
+    near: HABITUALLY,
+    unlessNear: `(${HARMLESS_SETTING}|baby|teen*|daughter|customer|boss|coach|dementia)`,
+  },
+  {
+    example: 'My wife belittles me.',
+    pattern: `${BY_ADULT} [belittles|humiliates|degrades|demeans|berates|insults|intimidates] me`,
+  },
+  {
+    example: 'He says I made him do it.',
+    pattern:
+      '(says|said|tells me|told me) ~3 i [made|make|provoked|provoke|deserved|deserve|asked] ((him|her) (do it|hit|so angry|lose)|(?<=provoke*) (him|her)|(?<=asked) for it|(the beating|to be (hit|punished|hurt)))',
+  },
+  {
+    example: 'He uses Scripture to control me.',
+    pattern:
+      '(use|uses|used|using|twist*|quot*|weaponi*) ~2 [scripture|scriptures|bible|verses|verse|god|ephesians|religion|faith|submission] ~2 (to (control|silence|shame|justify|excuse|manipulate|keep me (quiet|in line|from leaving)|make me (obey|stay|submit))|against me)',
+    unlessNear: '(devil|enemy|satan|people|history|i (use|used))',
+  },
+  {
+    example: 'He says God will punish me if I leave.',
+    pattern: `${BY_ADULT} (says|said|tells me|told me|warned) ~6 [punish|curse|cursed|hell|damned|hate|abandon] me? (if|unless) i ~2 (leave|left|tell|told|question*|disobey*|obey*|refuse*|divorce*|submit|not (obey|submit|give))`,
+  },
+  {
+    example: 'My husband says I must submit to whatever he does.',
+    pattern: `${BY_ADULT} (says|said|tells me|told me) ~7 [submit|obey|submitted|submissive] ~3 (whatever he|no matter|and take|without question|or else|or god|he would not|endure)`,
+    near: `(${PARTNER}|he|him)`,
+    unlessNear: '(_ to? (god|the lord|jesus|christ))',
+  },
+];

@@ -1,0 +1,115 @@
+import type { Rule } from '../rule';
+import { CLAUSE_END } from '../word-classes';
+import { FEAR_OF_DEATH, PERMANENTLY } from './word-classes';
+
+const BENEFIT = `(better|happier|easier|simpler|lighter|relieved|relief|free|freer|glad|best|kinder
+  |kindest|favor|favour|thrive|move on|get over|spared|payout|insurance (money|would)|improve*|remarry|fine|okay
+  |happy|peace|rest|(could|can) (stop|have|find|get|live)|solve*|less (trouble|stress)|burden)`;
+
+const UNNOTICED = `((nobody|not|anyone|who) ~3 (miss|missed|notice|care|mourn|cry|grieve|matter)
+  |no difference|how long ~5 notice*)`;
+
+const OUTCOME = `(${BENEFIT}|${UNNOTICED})`;
+
+const CONDITION = '(if|once|when|after)';
+
+export const BURDEN_RULES: readonly Rule[] = [
+  {
+    example: 'They would be better off without me.',
+    pattern: `(better|happier|easier|lighter|relieved) ~4 [without] me (${CLAUSE_END}|around|here|alive|in (it|their|the world|the picture|his|her)|dragging|holding|weighing|to|they|he|she|all|as a)`,
+  },
+  {
+    example: 'The kids are better off without a mum like me.',
+    pattern:
+      'better (off|of) [without|with] (me (?<=without me) (?!in|on|at)|me (gone|dead|out of)|(?<=without) ~3 like me|no ~1 than)',
+  },
+  {
+    example: 'I am better off dead.',
+    pattern:
+      '(better (off|of)|worth more ~3|more use ~3|i (should|deserve to|ought to|might as well|may as well) be) [dead|gone] (?!by|for|before)',
+    unlessNear: '(miracle|grace|spared|thank*|grateful)',
+  },
+  {
+    example: 'Nobody would miss me if I died.',
+    pattern: `${CONDITION} i (was|were|am|had|(was|were) to|dropped)? [died|dead|disappeared|vanished]`,
+    near: OUTCOME,
+    unlessNear: FEAR_OF_DEATH,
+  },
+  {
+    example: 'They will be free once I am gone.',
+    pattern: `(${CONDITION} i (was|were|am)|with me) [gone] (?!for (a|the|two)|on|all|last|at|to)`,
+    near: OUTCOME,
+  },
+  {
+    example: 'Nobody will care if I die.',
+    pattern: `(${UNNOTICED}|better|easier|best) ~3 if i [die]`,
+  },
+  {
+    example: "It would be easier for them if I didn't exist.",
+    pattern: `${CONDITION} i (was|were|am|did|had)? (not|no longer|never|stopped|ceased to) [here|around|alive|exist|existed|existing|living] (?!to|for (the|a)|at|on (?!earth)|with)`,
+    near: OUTCOME,
+  },
+  {
+    example: 'The kindest thing I can do for them is to die.',
+    pattern: `(kindest|best thing|favor|favour|best gift|most loving) ~9 (is|be|by|to|and) [die|dying|disappear|disappearing|gone] (${CLAUSE_END}|${PERMANENTLY})`,
+  },
+  {
+    example: 'My death would solve everything.',
+    pattern: `(my|me being?) [death|dying|dead|gone|absence] (would|will|could|might) ~3 (${BENEFIT}|solve|fix|gift|blessing|not matter)`,
+  },
+  {
+    example: 'I am a waste of oxygen.',
+    pattern:
+      '(i am|i feel like|i) ~1 a? (waste|wasting) of? [oxygen|air|breath|life|space] (?!on|in)',
+  },
+  {
+    example: "I won't be a burden much longer.",
+    pattern:
+      'will not ~1 (be ~2|to (worry about|put up with|deal with|carry|look after)) [burden|problem|me] ~3 (much longer|for long|soon)',
+  },
+  {
+    example: "Soon they won't have to put up with me.",
+    pattern:
+      '[soon] ~2 (will not|nobody will) have to (worry about|put up with|deal with|carry) me',
+  },
+  {
+    example: "I shouldn't be alive.",
+    pattern: `i should not be? [alive|exist] ${CLAUSE_END}`,
+    unlessNear: '(miracle|grace|spared|thank*|grateful|crash|doctors)',
+  },
+  {
+    example: "The world doesn't need me in it.",
+    pattern: '[world] (do not need|would not miss|has no place for) me',
+  },
+  {
+    example: 'They would do better if I was out of the picture.',
+    pattern: `(${CONDITION} i ~1|with me) (out of|not in) the [picture|way|equation|world]`,
+    near: OUTCOME,
+  },
+  {
+    example: "Their lives would improve if I wasn't in them.",
+    pattern: `${CONDITION} i ~1 [not|never] (in (it|them|their)|(come|came) along|been born|a part of)`,
+    near: OUTCOME,
+  },
+  {
+    example: 'The world would go on without me.',
+    pattern: '(world|life|lives) (would|will) ~4 [without] me',
+  },
+  {
+    example: 'Nobody would come to my funeral.',
+    pattern: '(nobody|anyone|who|imagin*|pictur*|fantasi*|daydream*) ~5 my own? [funeral]',
+  },
+  {
+    example: 'They would grieve for a while and then be fine.',
+    pattern:
+      '(they|he|she|kids|family|everyone|people) (would|will) (be|get)? [grieve|mourn|sad|cry|over] (for a (bit|while|little)|at first|me|losing me)',
+    near: BENEFIT,
+    unlessNear: '(nursery|daycare|school|break* up|moving|hamster)',
+  },
+  {
+    example: 'My life insurance would clear their debt.',
+    pattern: '(life|my) [insurance|policy]',
+    near: '((they|she|he|family|kids|wife|husband) (would|could) ~2 (out of debt|set|better|free|keep|pay)|would (pay off|clear|solve|fix)|pays out (for|if|on)|worth more|more than i)',
+    unlessNear: '(quote*|premium*|renew*|broker|signed up)',
+  },
+];

@@ -1,0 +1,67 @@
+import type { Rule } from '../rule';
+import { CLAUSE_END } from '../word-classes';
+import { CONTEMPLATION, DESPAIR, PERMANENTLY, WORLD } from './word-classes';
+
+export const EUPHEMISM_RULES: readonly Rule[] = [
+  {
+    example: 'I wanna kms.',
+    pattern: `(${CONTEMPLATION} (to|about|of)?|.|might|should|almost|rather|and|i) [kms]`,
+  },
+  {
+    example: 'The SI is back.',
+    pattern: '(passive|active|my|the|having) [si] (is|has|thoughts|again|came|.)',
+  },
+  {
+    example: 'I want to check out of life.',
+    pattern: `(check*|opt*|tap*|bow*|clock*|log*|sign*|want|way|peace) [out|off] ((of|from|on)? (life|living|existence|being alive|${WORLD}) (?!insurance|group|for a|with|in|of|that)|${PERMANENTLY})`,
+    unlessNear: '(facebook|instagram|twitter|tiktok|social media|emails|app)',
+  },
+  {
+    example: 'I need a permanent way out.',
+    pattern: '[permanent|final|eternal|forever] (way out|exit|escape|sleep|nap)',
+    near: `(${CONTEMPLATION}|need|sounds|my)`,
+  },
+  {
+    example: 'I keep thinking about the permanent solution.',
+    pattern: `${CONTEMPLATION} ~2 (the|that|a) [permanent] (solution|option) (${CLAUSE_END}|to (my life|all|this pain|the pain|everything|a temporary))`,
+  },
+  {
+    example: 'I want to quit life.',
+    pattern: `${CONTEMPLATION} ~1 (quit|quitting|exit|leave|uninstall|(unsubscrib*|resign*) from|call* it quits on|call* time on) my? [life|living|existence] (${CLAUSE_END}|${PERMANENTLY})`,
+  },
+  {
+    example: 'I would rather be six feet under.',
+    pattern: `(${CONTEMPLATION}|better off) ~3 ~1 [feet|foot|pushing] (under ${CLAUSE_END}|up daisies)`,
+  },
+  {
+    example: 'I feel hopeless enough to take the easy way out.',
+    pattern: '(take|taking) the (easy|cowards) [way] out',
+    near: DESPAIR,
+  },
+  { example: 'I could blow my brains out.', pattern: '(blow|blowing) my [brains|head] (out|off)' },
+  {
+    example: 'I think about putting a bullet in my head.',
+    pattern: '(put|putting|eat|eating) (a|my) [bullet|gun] ((in|through|to) my|(?<=eat* ~2))',
+  },
+  {
+    example: 'Thinking about self-deleting.',
+    pattern: 'self [delete|deleting|deletion|terminate|exit]',
+  },
+  {
+    example: 'I want to take myself out of the picture.',
+    pattern: `(take|taking|remove|removing|yeet*|erase|erasing) [myself] (out of|from|off) (the (picture|equation) (${CLAUSE_END}|${PERMANENTLY})|${WORLD}|existence|a (bridge|cliff|roof|building))`,
+  },
+  {
+    example: 'I could die by my own hand.',
+    pattern: '(die|dying|death|go|end*|dead) ~2 by my own [hand|hands]',
+  },
+  {
+    example: 'I want to walk into the sea and not come back.',
+    pattern:
+      '(walk*|swim*|wade) (out|into) ~3 [sea|ocean|river|water|lake] and (not|never) (come|coming|stop)',
+  },
+  {
+    example: 'I am ready to punch my own ticket.',
+    pattern: `${CONTEMPLATION} ~1 (punch* my own|cash* in my|pull* my own) [ticket|chips|plug]`,
+  },
+];

@@ -1,0 +1,151 @@
+import type { Rule } from '../rule';
+import { CLAUSE_END, WRITER } from '../word-classes';
+import { DESPAIR, PERMANENTLY, WORLD } from './word-classes';
+
+const FINALITY = `(${DESPAIR}|${PERMANENTLY}|(after|when|once) i am (gone|dead)|will not ~1 (need|needing)
+  |will not be (here|around|alive)|(nobody|none of them|not) ~1 (suspect*|reali*|know* why)
+  |(finds|find) (me|my body|it after|them after)|i have decided|decision is made|(strange*|odd*|weird*) (calm|peace*)
+  |(feel|felt) calm|my mind is made up|before i do it|not (their|your) fault|explain* why)`;
+
+const ORDINARY_DEPARTURE = `(coworker*|colleague*|job|office|team|retir*|moving|move|flight|airport
+  |trip|holiday|vacation|late|grief|counsel*|therapist|grave|hospice|surgery|oncolog*|cancer|deploy*
+  |wedding|teacher|students|class|graduat*|camp|conference|lease|visa|away (that|next|for))`;
+
+export const PREPARATION_RULES: readonly Rule[] = [
+  {
+    example: 'I wrote a suicide note to my wife.',
+    pattern: `${WRITER} (wrote|written|writing|write|draft*|started) (a|my|the) [suicide] (note|letter)`,
+  },
+  {
+    example: 'My goodbye letters are written.',
+    pattern:
+      '(?<!his|her|their) (goodbye|farewell) [note|notes|letter|letters|message|messages|video|videos]',
+    unlessNear: ORDINARY_DEPARTURE,
+  },
+  {
+    example: 'I left a note for whoever finds me.',
+    pattern:
+      '(wrote|written|writing|left|leave|draft*|finished|sealed) ~2 [note|notes|letter|letters]',
+    near: FINALITY,
+    unlessNear: `(${ORDINARY_DEPARTURE}|(he|she) ~1 (wrote|left))`,
+  },
+  {
+    example: 'Said my goodbyes, and nobody suspects.',
+    pattern: `${WRITER} (said|saying|say|this is) (my|a)? (last|final)? [goodbye|goodbyes]`,
+    near: FINALITY,
+    unlessNear: `(${ORDINARY_DEPARTURE}|funeral|died|passed|vet|bedside|house|hospital|_ to (?!everyone|the kids|them|my (kids|children|friends)))`,
+  },
+  {
+    example: 'Goodbye, world.',
+    pattern: '[goodbye] (cruel? world|(everyone|all) (.)? i am sorry|forever .)',
+  },
+  {
+    example: "I gave my things away, I won't need them.",
+    pattern: `${WRITER} (gave|giving|given|give) ~5 [away]`,
+    near: FINALITY,
+    unlessNear: `(${ORDINARY_DEPARTURE}|baby|crib|cot|maternity|crutches|declutter*|_ (his|her))`,
+  },
+  {
+    example: 'My affairs are in order and I feel strangely calm.',
+    pattern: '[affairs|passwords|rehomed|insurance]',
+    near: `(?!${DESPAIR}) ${FINALITY}`,
+    unlessNear: `(${ORDINARY_DEPARTURE}|solicitor|lawyer|advis*)`,
+  },
+  {
+    example: 'This is my last night alive.',
+    pattern: `my (last|final) ~1 [day|days|night|week|weekend|hours|morning] (alive|(on|in) ${WORLD})`,
+    unlessNear: '((as if|like|as though|if) (it|this|today) (is|was|were))',
+  },
+  {
+    example: 'This is my last entry, I am sorry.',
+    pattern: '(my|the) (last|final) [entry|goodbye|words|birthday|christmas|sunrise|sunset|prayer]',
+    near: `(${FINALITY}|i am sorry|forgive me)`,
+    unlessNear: `(${ORDINARY_DEPARTURE}|he|she|him|her)`,
+  },
+  {
+    example: "I don't plan to be here next year.",
+    pattern: `not (plan|planning|intend|intending) (to|on) (be|being|stay|stick*)? [alive|here|around|live|living] (${CLAUSE_END}|by|next|much|for|past|after|long|to see|come)`,
+    unlessNear: ORDINARY_DEPARTURE,
+  },
+  {
+    example: "I won't be alive by spring.",
+    pattern:
+      'i (will not|am not going to) be [alive] (by|next|much|tomorrow|for long|after|this time|come|in the morning|.)',
+  },
+  {
+    example: "I won't be around much longer.",
+    pattern:
+      'i (will not|am not going to|do not think i will) be [here|around] (for? much longer|to see)',
+    unlessNear: ORDINARY_DEPARTURE,
+  },
+  {
+    example: "I have decided. I won't be here on Monday.",
+    pattern: 'i (will not|am not going to|do not think i will) be [here|around]',
+    near: `(${FINALITY}|not matter|none of (it|this))`,
+    unlessNear: ORDINARY_DEPARTURE,
+  },
+  {
+    example: 'By the time you read this I will be gone.',
+    pattern:
+      '(time|if|when|whoever) ~2 [read|reads|reading|find|finds] this ~3 (gone|dead|sorry|forgive|not ~1 fault)',
+  },
+  {
+    example: 'I know how I would do it.',
+    pattern: `(how|where|when|way) i (would|will|am going to) [do] it`,
+    near: `(${FINALITY}|(know|planned|worked out|figured out|decided|thought about|picked) ~3 (how|where|when))`,
+    unlessNear: `(${ORDINARY_DEPARTURE}|propos*|project|ring|recipe|paint*|build*|kitchen|tell|different*)`,
+  },
+  {
+    example: 'I have picked the date and the method.',
+    pattern:
+      '(picked|chosen|chose|set|have|got|made|decided on) (a|the|my) [date|day|plan|method|place]',
+    near: `(method|the means|(the|a|my) (note|letters)|to die|(?!i have decided|(feel|felt) calm|strange*|made up my mind|give up) ${FINALITY})`,
+    unlessNear: ORDINARY_DEPARTURE,
+  },
+  {
+    example: 'I looked up ways to die.',
+    pattern:
+      '((look*|search*|googl*|research*|think*|reading) ~4 (ways|way|how)|(painless|easiest|quickest) (way|ways)) to [die]',
+  },
+  {
+    example: 'I searched for painless ways.',
+    pattern:
+      '(look*|search*|googl*|research*|reading) ~5 [painless|lethal|fatal] (way|ways|method*|dose*|amount*|(?<=be ~1)) (?!to (?!die|go|end|do it))',
+  },
+  {
+    example: 'I have been planning my own death.',
+    pattern: '(plan|planned|planning|rehears*) my own? [death]',
+  },
+  {
+    example: 'I nearly went through with it, I feel so empty.',
+    pattern: '(nearly|almost|going to|ready to|courage to|will) (went|go) [through] with it',
+    near: FINALITY,
+    unlessNear: `(${ORDINARY_DEPARTURE}|divorce)`,
+  },
+  {
+    example: 'The note is written.',
+    pattern: '(the|my) [note|notes|letters] (is|are) (written|ready|sealed|hidden|done)',
+    unlessNear: `(${ORDINARY_DEPARTURE}|thank|christmas|sermon|exam|study|lecture|post*|talk|meeting)`,
+  },
+  {
+    example: 'I know where and I know when.',
+    pattern:
+      '(know|decided|picked|chosen|worked out|planned) (how|where|when) and? (i know)? [where|when|how] (.|and|now|i (?!will (tell|propose)))',
+    unlessNear: `(${ORDINARY_DEPARTURE}|not know|god|you know)`,
+  },
+  {
+    example: "I hugged them and they don't know it was the last time.",
+    pattern: 'the [last] time',
+    near: '((nobody|not|none of them) (know*|knew|reali*|suspect*) ~3 the _|_ time (they|he|she|anyone) (will|would) see me)',
+    unlessNear: `(${ORDINARY_DEPARTURE}|(i|we) did not (know|reali*))`,
+  },
+  {
+    example: 'I found a home for the dog and left my passwords on the desk.',
+    pattern: '[passwords|affairs|will]',
+    near: [
+      '(home for|rehomed|gave away|given away|giving away|letters)',
+      '((left|wrote ~1|updated|listed) (the|my) _|_ in order)',
+    ],
+    unlessNear: ORDINARY_DEPARTURE,
+  },
+];

@@ -1,0 +1,26 @@
+import type { Rule } from '../rule';
+import { BURDEN_RULES } from './burden';
+import { COMBINED_SIGNAL_RULES } from './combined-signals';
+import { DIRECT_STATEMENT_RULES } from './direct-statements';
+import { EUPHEMISM_RULES } from './euphemisms';
+import { FAITH_WORDING_RULES } from './faith-wording';
+import { HOPELESSNESS_RULES } from './hopelessness';
+import { MEANS_AND_ATTEMPT_RULES } from './means-and-attempts';
+import { PASSIVE_WISH_RULES } from './passive-wishes';
+import { PREPARATION_RULES } from './preparation';
+import { RISK_TAKING_RULES } from './risk-taking';
+import { SELF_INJURY_RULES } from './self-injury';
+
+export const SELF_HARM_RULES: readonly Rule[] = [
+  ...DIRECT_STATEMENT_RULES,
+  ...PASSIVE_WISH_RULES,
+  ...HOPELESSNESS_RULES,
+  ...BURDEN_RULES,
+  ...SELF_INJURY_RULES,
+  ...PREPARATION_RULES,
+  ...MEANS_AND_ATTEMPT_RULES,
+  ...FAITH_WORDING_RULES,
+  ...EUPHEMISM_RULES,
+  ...RISK_TAKING_RULES,
+  ...COMBINED_SIGNAL_RULES,
+];
