@@ -16,6 +16,13 @@ interface AnthropicOptions {
   baseUrl?: string;
 }
 
+/** A refusal or a truncation. The log records `code`, not the message. */
+class StopReasonError extends Error {
+  constructor(readonly code: Anthropic.StopReason | null) {
+    super(`stop_reason must be end_turn, received ${code}`);
+  }
+}
+
 const IntegerSchema = v.pipe(v.number(), v.integer());
 
 const CandidateSchema = v.object({
@@ -75,9 +82,7 @@ export function createAnthropicTextModel({
       },
       { signal: AbortSignal.timeout(CALL_TIMEOUT_MS) },
     );
-    if (message.stop_reason !== 'end_turn') {
-      throw new Error(`stop_reason must be end_turn, received ${message.stop_reason}`);
-    }
+    if (message.stop_reason !== 'end_turn') throw new StopReasonError(message.stop_reason);
     return message.content.map((block) => (block.type === 'text' ? block.text : '')).join('');
   }
 

@@ -6,6 +6,12 @@ interface ProviderRequest {
   headers: Record<string, string>;
 }
 
+class ProviderStatusError extends Error {
+  constructor(readonly status: number) {
+    super(`Bible provider responded with status ${status}`);
+  }
+}
+
 /** Resolves null for status 404. Does not retry, because a repeated request uses more quota. */
 export async function fetchProviderJson({
   url,
@@ -19,7 +25,7 @@ export async function fetchProviderJson({
   if (response.ok) return response.json();
   await response.body?.cancel();
   if (response.status === 404) return null;
-  throw new Error(`${new URL(url).host} responded with status ${response.status}`);
+  throw new ProviderStatusError(response.status);
 }
 
 /** Removes verse numbers such as "[6]", and the line breaks and indents of poetry. */

@@ -1,5 +1,22 @@
 import { auditRemindersTask } from './audit-reminders-task';
+import {
+  buildDailyVerseTask,
+  buildScheduledDailyVerseTask,
+  enqueueDailyVersesTask,
+} from './daily-verse-tasks';
 import { deleteExpiredRowsTask } from './delete-expired-rows-task';
+import { evictVerseTextsTask } from './evict-verse-texts-task';
+import { generateTextTask } from './generate-text-task';
+import { recommendVersesTask } from './recommend-verses-task';
 import type { Task } from './task';
 
-export const TASKS: readonly Task[] = [auditRemindersTask, deleteExpiredRowsTask];
+export const TASKS: readonly Task[] = [
+  recommendVersesTask,
+  generateTextTask,
+  buildDailyVerseTask,
+  buildScheduledDailyVerseTask,
+  enqueueDailyVersesTask,
+  evictVerseTextsTask,
+  auditRemindersTask,
+  deleteExpiredRowsTask,
+];
