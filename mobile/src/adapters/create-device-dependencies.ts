@@ -9,6 +9,7 @@ import { dialogs } from './dialogs';
 import { externalLinks } from './external-links';
 import { createFileTransfer } from './files/file-transfer';
 import { haptics } from './haptics';
+import { nativeAppearance } from './native-appearance';
 import { createNetwork } from './network';
 import { createNotificationScheduler } from './notifications/notification-scheduler';
 import { createPickers } from './pickers/pickers';
@@ -16,9 +17,9 @@ import { createBrowserAuthProvider } from './sign-in/browser-auth-provider';
 import { nativeAuthProvider } from './sign-in/native-auth-provider';
 import { createSpeechRecognizer } from './speech/speech-recognizer';
 import { speechSynthesizer } from './speech/speech-synthesizer';
-import { createAccountStores } from './storage/account-stores';
-import { openInstallationStore } from './storage/mmkv-store';
-import { createSecretStore } from './storage/secret-store';
+import { createAccountStores } from './stores/account-stores';
+import { openInstallationStore } from './stores/mmkv-store';
+import { createSecretStore } from './stores/secret-store';
 
 /** Call once per launch: it also deletes the previous launch's temporary files and stores. */
 export function createDeviceDependencies(apiUrl: string): AppDependencies {
@@ -38,6 +39,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     fileTransfer: createFileTransfer(),
     haptics,
     idGenerator: { createUuid: randomUUID },
+    nativeAppearance,
     network: createNetwork(apiUrl),
     notificationScheduler: createNotificationScheduler(installationStore),
     pickers: createPickers(deviceLocale),
