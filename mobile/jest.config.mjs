@@ -24,7 +24,7 @@ function createProject(platform, otherPlatform, { watchPlugins, ...preset }) {
     ...preset,
     displayName: platform,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`, '<rootDir>/test/config/'],
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { ...preset.transform, '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
@@ -39,5 +39,10 @@ export default {
   projects: [
     createProject('ios', 'android', iosPreset),
     createProject('android', 'ios', androidPreset),
+    {
+      displayName: 'config',
+      testMatch: ['<rootDir>/test/config/*.test.ts'],
+      transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+    },
   ],
 };
