@@ -43,3 +43,14 @@ export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
   BottomTabScreenProps<TabParams, Name>,
   NativeStackScreenProps<StackParams>
 >;
+
+export type OnboardingParams = {
+  TranslationStep: undefined;
+  ReminderStep: undefined;
+  ThemeStep: undefined;
+};
+
+export type OnboardingScreenProps<Name extends keyof OnboardingParams> = NativeStackScreenProps<
+  OnboardingParams,
+  Name
+>;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme, type ColorName } from './theme';
-import { typography } from './tokens';
+import { sceneColors, typography } from './tokens';
 
 export type TextVariant = keyof typeof styles;
 
@@ -18,9 +18,17 @@ export const MAX_FONT_SCALES: Record<TextVariant, number> = {
   overline: 2.2,
 };
 
+const SCENE_TEXT_COLORS = {
+  sceneText: sceneColors.text,
+  sceneTextMuted: sceneColors.textMuted,
+  sceneAccent: sceneColors.accent,
+};
+
+export type TextColor = ColorName | keyof typeof SCENE_TEXT_COLORS;
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
-  color?: ColorName;
+  color?: TextColor;
   isCentered?: boolean;
 }
 
@@ -31,7 +39,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const colors = { ...useTheme().colors, ...SCENE_TEXT_COLORS };
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}

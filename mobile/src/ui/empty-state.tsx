@@ -1,37 +1,27 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ArchedScene } from './arched-scene';
 import { CenteredMessage } from './centered-message';
-import { Scene } from './scene';
-import { radius, spacing } from './tokens';
-
-const ARCH_WIDTH = 200;
+import { spacing } from './tokens';
 
 interface EmptyStateProps {
-  /** Selects the scene inside the arch. */
-  settingIndex: number;
+  /** A `key` in data/scenes.json. */
+  sceneKey: string;
   title: string;
   message?: string;
   /** The one action, a compact Button. */
   children?: ReactNode;
 }
 
-export function EmptyState({ settingIndex, ...messageProps }: EmptyStateProps): ReactElement {
+export function EmptyState({ sceneKey, ...messageProps }: EmptyStateProps): ReactElement {
   const illustration = (
-    <View style={styles.arch}>
-      <Scene settingIndex={settingIndex} style={StyleSheet.absoluteFill} />
+    <View style={styles.illustration}>
+      <ArchedScene sceneKey={sceneKey} width={200} />
     </View>
   );
   return <CenteredMessage illustration={illustration} {...messageProps} />;
 }
 
 const styles = StyleSheet.create({
-  arch: {
-    width: ARCH_WIDTH,
-    height: 170,
-    marginBottom: spacing.sm,
-    overflow: 'hidden',
-    borderRadius: radius.control,
-    borderTopLeftRadius: ARCH_WIDTH / 2,
-    borderTopRightRadius: ARCH_WIDTH / 2,
-  },
+  illustration: { marginBottom: spacing.sm },
 });

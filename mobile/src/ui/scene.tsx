@@ -20,6 +20,10 @@ export function getScene(settingIndex: number): (typeof scenes)[number] {
   return scene;
 }
 
+export function getSceneIndex(sceneKey: string): number {
+  return scenes.findIndex((scene) => scene.key === sceneKey);
+}
+
 interface SceneProps {
   settingIndex: number;
   /** Replaces the default size, which is the parent's width. Another aspect ratio crops. */

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, useTheme } from './theme';
 
 /** The themed background and status bar. Its children start below the top safe area. */
-export function Screen({ children }: { children: ReactNode }): ReactElement {
+export function Screen({ children }: { children?: ReactNode }): ReactElement {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -1,0 +1,78 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactElement } from 'react';
+import type { OnboardingScreenProps } from '../../route-params';
+import { useAccount } from '../../state/account-context';
+import { useDependencies } from '../../state/dependencies-context';
+import { updateSettings } from '../../state/settings';
+import { useSettings } from '../../state/use-settings';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
+import { ListGroup } from '../../ui/list-group';
+import { ListRow } from '../../ui/list-row';
+import { SceneBanner } from '../../ui/scene-banner';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { OnboardingStep } from './onboarding-step';
+
+const PRESET_TIMES = [
+  { label: 'Morning', value: '07:30' },
+  { label: 'Midday', value: '12:30' },
+  { label: 'Evening', value: '20:00' },
+];
+
+function chooseSceneKey(reminderTime: string): string {
+  if (reminderTime < '11:00') return 'mountainVillage';
+  return reminderTime < '17:00' ? 'islandChapel' : 'lighthouseCoast';
+}
+
+export function ReminderStep({ navigation }: OnboardingScreenProps<'ReminderStep'>): ReactElement {
+  const account = useAccount();
+  const { notificationScheduler, pickers } = useDependencies();
+  const [reminderTime, setReminderTime] = useState(useSettings().reminderTime);
+
+  function completeStep(reminderEnabled: boolean): void {
+    updateSettings(account, { reminderEnabled, reminderTime });
+    navigation.navigate('ThemeStep');
+  }
+
+  function enableReminder(): void {
+    notificationScheduler.requestPermission().then(
+      (permission) => completeStep(permission === 'granted'),
+      () => completeStep(false),
+    );
+  }
+
+  const footer = (
+    <>
+      <Button variant="plain" isCompact label="Skip" onPress={() => completeStep(false)} />
+      <Button label="Remind me" onPress={enableReminder} />
+    </>
+  );
+  return (
+    <OnboardingStep
+      stepIndex={1}
+      title="Set aside a moment"
+      onBack={() => navigation.goBack()}
+      footer={footer}
+    >
+      <SceneBanner sceneKey={chooseSceneKey(reminderTime)} />
+      <SegmentedControl
+        label="Time of day"
+        options={PRESET_TIMES}
+        value={reminderTime}
+        onChange={setReminderTime}
+      />
+      <ListGroup>
+        <ListRow icon={Clock} label="Time">
+          <pickers.TimePicker
+            accessibilityLabel="Reminder time"
+            value={reminderTime}
+            onChange={setReminderTime}
+          />
+        </ListRow>
+      </ListGroup>
+      <AppText color="textMuted">
+        One gentle reminder a day, and none once you have checked in.
+      </AppText>
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,71 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDependencies } from '../../state/dependencies-context';
+import type { SignInStatus } from '../../state/session';
+import { useSession, useSignInStatus } from '../../state/session-context';
+import { useAnnouncement } from '../../state/use-announcement';
+import { AppText } from '../../ui/app-text';
+import { BrandScreen } from '../../ui/brand-screen';
+import { Button } from '../../ui/button';
+import { radius, sceneColors, spacing } from '../../ui/tokens';
+
+const FAILURE_MESSAGES: Partial<Record<SignInStatus, string>> = {
+  offline: "Can't reach sign-in, try again",
+  failed: 'Sign-in didn’t finish, try again',
+};
+const EXPIRED_MESSAGE = 'Please sign in again. Everything you wrote is still here.';
+
+export function SignInScreen({ isSessionExpired }: { isSessionExpired: boolean }): ReactElement {
+  const { SignInButton } = useDependencies().authProvider;
+  const { signIn } = useSession();
+  const signInStatus = useSignInStatus();
+  const message = FAILURE_MESSAGES[signInStatus] ?? (isSessionExpired ? EXPIRED_MESSAGE : null);
+  useAnnouncement(message);
+  const startSignIn = (): void => void signIn();
+
+  return (
+    <BrandScreen>
+      <View style={styles.message}>
+        {message === null ? (
+          <AppText variant="title" color="sceneText" isCentered>
+            {'Bring how you feel.\nLet Scripture meet you there.'}
+          </AppText>
+        ) : (
+          <View style={styles.alert}>
+            <AppText role="alert" variant="label" color="sceneAccent" isCentered>
+              {message}
+            </AppText>
+          </View>
+        )}
+      </View>
+      {signInStatus === 'inProgress' ? (
+        <Button variant="scenePrimary" isBusy label="Signing in" onPress={startSignIn} />
+      ) : (
+        <SignInButton onPress={startSignIn} />
+      )}
+      <View style={styles.privacyNote}>
+        <Lock size={14} color={sceneColors.textMuted} />
+        <AppText variant="caption" color="sceneTextMuted" style={styles.privacyText}>
+          Your journal is private to your account
+        </AppText>
+      </View>
+    </BrandScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { justifyContent: 'center', minHeight: 72, marginTop: spacing.xxl },
+  alert: {
+    padding: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: sceneColors.controlLight,
+  },
+  privacyNote: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  privacyText: { flexShrink: 1 },
+});

@@ -1,0 +1,19 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import type { StackParams } from '../route-params';
+import { TabNavigator } from './tab-navigator';
+import { ThemedNavigationContainer } from './themed-navigation-container';
+import { useStackOptions } from './use-stack-options';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function StackNavigator(): ReactElement {
+  const screenOptions = useStackOptions();
+  return (
+    <ThemedNavigationContainer>
+      <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+    </ThemedNavigationContainer>
+  );
+}

@@ -1,0 +1,36 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactElement } from 'react';
+import { HomeScreen } from '../features/home/home-screen';
+import type { TabParams } from '../route-params';
+import { FADE_DURATION_MS, useReduceMotion } from '../ui/reduce-motion';
+import { TabBar } from './tab-bar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+function createTabOptions(title: string, Icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ color, size }) => <Icon color={color} size={size} strokeWidth={1.8} />,
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const isReduceMotionEnabled = useReduceMotion();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{
+        headerShown: false,
+        animation: isReduceMotionEnabled ? 'fade' : 'shift',
+        transitionSpec: { animation: 'timing', config: { duration: FADE_DURATION_MS } },
+      }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('Home', Sunrise)} />
+    </Tab.Navigator>
+  );
+}
