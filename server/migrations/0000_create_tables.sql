@@ -125,7 +125,6 @@ CREATE TABLE "verse_texts" (
 	"ref_key" text NOT NULL,
 	"text" text NOT NULL,
 	"copyright" text NOT NULL,
-	"verse_count" smallint DEFAULT 1 NOT NULL,
 	"fetched_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "verse_texts_translation_ref_key_pk" PRIMARY KEY("translation","ref_key")
 );

@@ -205,7 +205,6 @@ export const verseTexts = pgTable(
     refKey: text().notNull(),
     text: text().notNull(),
     copyright: text().notNull(),
-    verseCount: smallint().notNull().default(1),
     fetchedAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [primaryKey({ columns: [table.translation, table.refKey] })],
