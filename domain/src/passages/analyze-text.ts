@@ -1,37 +1,35 @@
+import catalogTerms from '../../data/catalog/terms.generated.json';
 import { detectAbuse } from '../safety/detect-abuse';
 import { detectSelfHarm } from '../safety/detect-self-harm';
-import { CRISIS_PASSAGES, SITUATIONS, TAG_TOPICS, type SearchableTopic } from './catalog';
-import { createWordNormalizer, extractTerms, normalizePhrase } from './extract-terms';
+import { CRISIS_PASSAGES, SEARCHABLE_TOPICS, type SearchableTopic } from './catalog';
+import { extractTerms } from './extract-terms';
 
 const MIN_PLAUSIBLE_HINT_COUNT = 2;
 
 export interface TopicTerms {
-  topic: SearchableTopic;
   cueTerms: string[];
   hintTerms: string[];
 }
 
+export interface TopicMatch extends TopicTerms {
+  topic: SearchableTopic;
+}
+
 export interface TextAnalysis {
   /** Every searchable topic, with those of its terms that the text affirms. */
-  topicMatches: TopicTerms[];
+  topicMatches: TopicMatch[];
   /** Topics of which the text has any sign, negated or not. */
   plausibleTopicIds: Set<string>;
   /** The only ref keys allowed for self-harm or abuse language; null for other text. */
   crisisPassages: readonly string[] | null;
 }
 
-let catalogTerms: TopicTerms[] | undefined;
+const termsByTopicId: Record<string, TopicTerms> = catalogTerms;
 
-function buildCatalogTerms(): TopicTerms[] {
-  const normalizeWord = createWordNormalizer();
-  const normalizePhrases = (phrases: readonly string[]): string[] =>
-    phrases.map((phrase) => normalizePhrase(phrase, normalizeWord));
-
-  return [...SITUATIONS, ...TAG_TOPICS].map((topic) => ({
-    topic,
-    cueTerms: normalizePhrases(topic.cues),
-    hintTerms: normalizePhrases(topic.hints),
-  }));
+function getTopicTerms(topicId: string): TopicTerms {
+  const topicTerms = termsByTopicId[topicId];
+  if (!topicTerms) throw new Error(`topic "${topicId}" has no terms: run npm run build:catalog`);
+  return topicTerms;
 }
 
 function findCrisisPassages(text: string): readonly string[] | null {
@@ -40,12 +38,12 @@ function findCrisisPassages(text: string): readonly string[] | null {
 }
 
 export function analyzeText(text: string): TextAnalysis {
-  catalogTerms ??= buildCatalogTerms();
   const { terms, affirmedTerms } = extractTerms(text);
-  const topicMatches: TopicTerms[] = [];
+  const topicMatches: TopicMatch[] = [];
   const plausibleTopicIds = new Set<string>();
 
-  for (const { topic, cueTerms, hintTerms } of catalogTerms) {
+  for (const topic of SEARCHABLE_TOPICS) {
+    const { cueTerms, hintTerms } = getTopicTerms(topic.id);
     const foundCues = cueTerms.filter((term) => terms.has(term));
     const foundHints = hintTerms.filter((term) => terms.has(term));
     if (foundCues.length > 0 || foundHints.length >= MIN_PLAUSIBLE_HINT_COUNT) {

@@ -51,6 +51,7 @@ export const TAG_TOPICS: readonly SearchableTopic[] = [
   ...neutralTags,
   ...positiveTags,
 ];
+export const SEARCHABLE_TOPICS = [...SITUATIONS, ...TAG_TOPICS];
 export const MOOD_TOPICS: readonly Topic[] = moodTopics;
 
 export const CRISIS_PASSAGES: Record<'selfHarm' | 'abuse', readonly string[]> = crisisPassages;

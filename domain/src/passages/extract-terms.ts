@@ -12,10 +12,8 @@ const NEGATORS = new Set(['not', 'no']);
 /** Tokens that pass a negation on to the next token, as in "no longer feel afraid". */
 const NEGATION_CARRIERS = new Set(['feel', 'longer', 'more', 'as', 'that']);
 
-type WordNormalizer = (word: string) => string;
-
 /** Returns a memoized function from a word to its token, which is empty for a stop word. */
-export function createWordNormalizer(): WordNormalizer {
+function createWordNormalizer(): (word: string) => string {
   const tokensByWord = new Map(vocabulary.stopWords.map((word) => [word, '']));
   // Stemming would merge these with unrelated words, such as "finals" with "finally".
   for (const word of vocabulary.unstemmedWords) tokensByWord.set(word, word);
@@ -34,9 +32,15 @@ export function createWordNormalizer(): WordNormalizer {
   };
 }
 
-/** Converts a catalog phrase (lowercase words without punctuation) to a term. */
-export function normalizePhrase(phrase: string, normalizeWord: WordNormalizer): string {
-  return phrase.split(' ').map(normalizeWord).filter(Boolean).join(' ');
+/** Returns the tokens of each clause of text. */
+export function tokenizeClauses(text: string): string[][] {
+  const normalizeWord = createWordNormalizer();
+  return text
+    .toLowerCase()
+    .replace(APOSTROPHE_PATTERN, '')
+    .replace(SPLIT_WORD_PATTERN, (splitWord) => splitWord.replace(/[ -]/, ''))
+    .split(CLAUSE_SEPARATOR_PATTERN)
+    .map((clause) => (clause.match(WORD_PATTERN) ?? []).map(normalizeWord).filter(Boolean));
 }
 
 function findNegatedIndexes(tokens: readonly string[]): Set<number> {
@@ -54,23 +58,18 @@ function findNegatedIndexes(tokens: readonly string[]): Set<number> {
  * after a negator: "not anxious" affirms the term "not anxious", but not the term "anxious".
  */
 export function extractTerms(text: string): { terms: Set<string>; affirmedTerms: Set<string> } {
-  const normalizeWord = createWordNormalizer();
   const terms = new Set<string>();
   const affirmedTerms = new Set<string>();
-  const plainText = text
-    .toLowerCase()
-    .replace(APOSTROPHE_PATTERN, '')
-    .replace(SPLIT_WORD_PATTERN, (splitWord) => splitWord.replace(/[ -]/, ''));
 
-  for (const clause of plainText.split(CLAUSE_SEPARATOR_PATTERN)) {
-    const tokens = (clause.match(WORD_PATTERN) ?? []).map(normalizeWord).filter(Boolean);
+  for (const tokens of tokenizeClauses(text)) {
     const negatedIndexes = findNegatedIndexes(tokens);
     for (let start = 0; start < tokens.length; start += 1) {
-      const maxEnd = Math.min(start + MAX_TERM_TOKEN_COUNT, tokens.length);
-      for (let end = start + 1; end <= maxEnd; end += 1) {
-        const term = tokens.slice(start, end).join(' ');
+      const isAffirmed = !negatedIndexes.has(start);
+      let term = '';
+      for (const token of tokens.slice(start, start + MAX_TERM_TOKEN_COUNT)) {
+        term = term === '' ? token : `${term} ${token}`;
         terms.add(term);
-        if (!negatedIndexes.has(start)) affirmedTerms.add(term);
+        if (isAffirmed) affirmedTerms.add(term);
       }
     }
   }

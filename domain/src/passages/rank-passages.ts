@@ -1,5 +1,5 @@
 import type { Reflection } from '../entries/entry';
-import type { TopicTerms } from './analyze-text';
+import type { TopicMatch } from './analyze-text';
 import { MOOD_TOPICS, SITUATIONS, TAG_TOPICS, type Topic } from './catalog';
 import { calculateMoodFit, searchTopics } from './search-topics';
 
@@ -14,7 +14,7 @@ const FUSION_RANK_OFFSET = 5;
 
 function scoreTopics(
   reflection: Reflection,
-  topicMatches: readonly TopicTerms[],
+  topicMatches: readonly TopicMatch[],
 ): Map<Topic, number> {
   const { mood, tags } = reflection;
   const scores = searchTopics(reflection, topicMatches);
@@ -53,7 +53,7 @@ function listFallbackPassages(topic: Topic): readonly string[] {
 /** Returns the distinct ref keys that fit reflection, best first, before the denylist applies. */
 export function rankPassages(
   reflection: Reflection,
-  topicMatches: readonly TopicTerms[],
+  topicMatches: readonly TopicMatch[],
 ): string[] {
   const scores = scoreTopics(reflection, topicMatches);
   const minScore = Math.max(...scores.values()) * MIN_RELATIVE_SCORE;

@@ -1,6 +1,6 @@
 import MiniSearch from 'minisearch';
 import type { Reflection } from '../entries/entry';
-import type { TopicTerms } from './analyze-text';
+import type { TopicMatch } from './analyze-text';
 import { TAG_TOPICS, type SearchableTopic, type Topic } from './catalog';
 
 const TERM_SEPARATOR = '|';
@@ -31,7 +31,7 @@ function calculateTopicBoost(topic: SearchableTopic, { mood, tags }: Reflection)
  */
 export function searchTopics(
   reflection: Reflection,
-  topicMatches: readonly TopicTerms[],
+  topicMatches: readonly TopicMatch[],
 ): Map<Topic, number> {
   const index = new MiniSearch({
     fields: ['cues', 'hints'],
