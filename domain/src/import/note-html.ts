@@ -15,6 +15,8 @@ function escapeLiteralText(html: string): string {
 
 /** Converts a Daylio note to plain text, keeping its line breaks and list markers. */
 export function convertNoteToText(html: string): string {
+  if (!/[<&]/.test(html)) return html.trim();
+
   const lines: string[] = [];
   const openLists: { isOrdered: boolean; itemCount: number }[] = [];
   let currentLine = '';
