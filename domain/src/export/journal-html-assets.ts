@@ -2,7 +2,7 @@ export const JOURNAL_STYLESHEET = `
 @page { margin: 22mm 24mm; }
 body { margin: 0; color: #1f2140; font: 11.5pt/1.55 'Iowan Old Style', 'Noto Serif', Georgia, serif; }
 h1, h2, h3 { margin: 0; font-weight: normal; line-height: 1.2; }
-h2, h3, .details { break-after: avoid; }
+h2, h3, .details:not(:last-child) { break-after: avoid; }
 p { margin: 0; orphans: 2; widows: 2; }
 
 .cover { padding-top: 32mm; text-align: center; break-after: page; }
