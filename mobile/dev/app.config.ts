@@ -1,0 +1,20 @@
+import type { ExpoConfig } from 'expo/config';
+// Expo compiles only this file. The hook lets it import the production config, which is TypeScript.
+import 'tsx/cjs';
+import productionConfig from '../app.config';
+
+const config: ExpoConfig = {
+  ...productionConfig,
+  platforms: ['ios', 'android', 'web'],
+  ios: {
+    ...productionConfig.ios,
+    infoPlist: {
+      ...productionConfig.ios?.infoPlist,
+      // Metro and the dev server use plain HTTP on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  web: { favicon: productionConfig.icon },
+};
+
+export default config;

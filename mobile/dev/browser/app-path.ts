@@ -1,0 +1,2 @@
+/** Serves the app without the preview page's frame and controls. */
+export const APP_PATH = '/app';
