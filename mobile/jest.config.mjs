@@ -25,6 +25,7 @@ function createProject(platform, otherPlatform, { watchPlugins, ...preset }) {
     displayName: platform,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`, '<rootDir>/test/config/'],
+    setupFiles: [...preset.setupFiles, '<rootDir>/test/app/native-mocks.ts'],
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { ...preset.transform, '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
