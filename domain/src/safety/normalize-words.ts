@@ -20,7 +20,7 @@ const PUNCTUATION_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/'/g, ''],
   // An ellipsis is a hesitation within a sentence.
   [/\.{2,}/g, ' '],
-  [/[.!?;\n]/g, ' . '],
+  [/[.!?;\n][.!?;\s]*/g, ' . '],
 ];
 
 function decodeSymbols(text: string): string {

@@ -1,85 +1,77 @@
-/**
- * A pattern is a regular expression over the words that normalizeWords returns:
- *
- *   [a|b]   the keyword, one for each pattern; the rule is tested only where it occurs
- *   ~3      up to 3 words of the same sentence, other than "not" and "never"
- *   want*   any word with that prefix
- *   .       a sentence boundary
- *
- * Groups, alternation, lookaround, ? and {m,n} apply to whole words. There is no unbounded
- * repetition, so the time of a test does not depend on the length of the text.
- */
+import { compilePattern, compileTokens } from './compile-pattern';
+import { tokenizePattern, type Pattern, type Token } from './pattern';
+import type { WordMatcher } from './word-matchers';
+
 export interface Rule {
   /** A sentence that the rule matches. The tests check every example. */
   example: string;
-  pattern: string;
-  /** Patterns that must all match within CONTEXT_LENGTH of the keyword, which they write as _. */
-  near?: string | readonly string[];
-  /** A pattern that must not match there. */
-  unlessNear?: string;
+  /** Contains exactly one [keyword], outside any group. */
+  pattern: Pattern;
+  /** Must all match within CONTEXT_WORD_COUNT words of the keyword, which they write as _. */
+  near?: Pattern | Pattern[];
+  /** Must not match there. */
+  unlessNear?: Pattern;
 }
 
-/** A word's offsets in the normalized text. end includes the space that follows the word. */
-export interface Occurrence {
-  text: string;
-  start: number;
-  end: number;
+export type WordPredicate = (words: readonly string[], index: number) => boolean;
+
+const CONTEXT_WORD_COUNT = 24;
+
+/** The context hides the keyword, so that a word cannot corroborate itself. */
+function matchesContext(pattern: Pattern, words: readonly string[], index: number): boolean {
+  const start = Math.max(0, index - CONTEXT_WORD_COUNT);
+  const context = words.slice(start, index + CONTEXT_WORD_COUNT + 1);
+  context[index - start] = '_';
+  const matcher = compilePattern(pattern, 1);
+  return context.some((_, position) => matcher.findEnds(context, position).length > 0);
 }
 
-export interface ParsedRule extends Rule {
-  keywords: string[];
-  lookbehind: string;
-  lookahead: string;
+function listKeywords(tokens: readonly Token[]): string[] {
+  return tokens.flatMap((token) => {
+    if (typeof token !== 'string') return listKeywords(tokenizePattern(token.fragment));
+    return '(|)'.includes(token) ? [] : token;
+  });
 }
 
-/** Characters on each side of the keyword, about 25 words. */
-const CONTEXT_LENGTH = 120;
-
-const anchoredRegexes = new Map<string, RegExp>();
-const contextRegexes = new Map<string, RegExp>();
-
-function translateToken(token: string): string {
-  if (token.trim() === '') return '';
-  if (token === '(') return '(?:';
-  if (token === '.') return '\\. ';
-  if (token.startsWith('~')) return `(?:\\b(?!not |never )\\w+ ){0,${token.slice(1)}}`;
-  if (token.endsWith('?')) return `(?:${translateToken(token.slice(0, -1))})?`;
-  return token.endsWith('*') ? `\\b${token.slice(0, -1)}\\w* ` : `\\b${token} `;
-}
-
-function compilePattern(pattern: string, flags: string): RegExp {
-  return new RegExp(pattern.replace(/[a-z_]+\*?\??|\s+|~\d+|\.|\((?!\?)/g, translateToken), flags);
-}
-
-function matchesAt(pattern: string, text: string, offset: number): boolean {
-  const regex = anchoredRegexes.get(pattern) ?? compilePattern(pattern, 'y');
-  anchoredRegexes.set(pattern, regex);
-  regex.lastIndex = offset;
-  return regex.test(text);
-}
-
-/** The context excludes the keyword, so that a word cannot corroborate itself. */
-function matchesContext(pattern: string, { text, start, end }: Occurrence): boolean {
-  const regex = contextRegexes.get(pattern) ?? compilePattern(pattern, '');
-  contextRegexes.set(pattern, regex);
-  const before = text.slice(text.indexOf(' ', start - CONTEXT_LENGTH), start);
-  return regex.test(`${before}_ ${text.slice(end, end + CONTEXT_LENGTH)}`);
-}
-
-export function parseRule(rule: Rule): ParsedRule {
-  const [before, slot, after, ...excess] = rule.pattern.split(/[[\]]/);
-  const keywords = slot?.match(/\w+/g);
-  if (!keywords || excess.length > 0) {
-    throw new Error(`pattern must contain exactly one [keyword], received "${rule.pattern}"`);
+function parseRule(rule: Rule): { keywords: string[]; isMatch: WordPredicate } {
+  const { near = [], unlessNear } = rule;
+  const tokens = tokenizePattern(rule.pattern);
+  const start = tokens.indexOf('[');
+  const end = tokens.indexOf(']');
+  if (start === -1 || end < start || tokens.includes('[', end)) {
+    throw new Error(`pattern must contain exactly one [keyword] in the rule for "${rule.example}"`);
   }
-  return { ...rule, keywords, lookbehind: `(?<=${before})`, lookahead: `(?=${after})` };
+
+  let before: WordMatcher | undefined;
+  let after: WordMatcher | undefined;
+  const isMatch: WordPredicate = (words, index) => {
+    before ??= compileTokens(tokens.slice(0, start), -1);
+    if (before.findEnds(words, index).length === 0) return false;
+    after ??= compileTokens(tokens.slice(end + 1), 1);
+    return (
+      after.findEnds(words, index + 1).length > 0 &&
+      [near].flat().every((pattern) => matchesContext(pattern, words, index)) &&
+      (unlessNear === undefined || !matchesContext(unlessNear, words, index))
+    );
+  };
+  return { keywords: listKeywords(tokens.slice(start + 1, end)), isMatch };
 }
 
-export function matchesRule(rule: ParsedRule, occurrence: Occurrence): boolean {
-  return (
-    matchesAt(rule.lookbehind, occurrence.text, occurrence.start) &&
-    matchesAt(rule.lookahead, occurrence.text, occurrence.end) &&
-    [rule.near ?? []].flat().every((pattern) => matchesContext(pattern, occurrence)) &&
-    (rule.unlessNear === undefined || !matchesContext(rule.unlessNear, occurrence))
-  );
+function indexByKeyword(rules: readonly Rule[]): Map<string | undefined, WordPredicate[]> {
+  const predicates = new Map<string | undefined, WordPredicate[]>();
+  for (const { keywords, isMatch } of rules.map(parseRule)) {
+    for (const keyword of keywords) {
+      predicates.set(keyword, (predicates.get(keyword) ?? []).concat(isMatch));
+    }
+  }
+  return predicates;
+}
+
+/** Creates a predicate that is true where words[index] is the keyword of a matching rule. */
+export function createRuleMatcher(rules: readonly Rule[]): WordPredicate {
+  let predicates: ReturnType<typeof indexByKeyword> | undefined;
+  return (words, index) => {
+    predicates ??= indexByKeyword(rules);
+    return predicates.get(words[index])?.some((isMatch) => isMatch(words, index)) ?? false;
+  };
 }

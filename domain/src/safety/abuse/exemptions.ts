@@ -1,3 +1,4 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 
 const IMPACT = `(hit|hits|hitting|struck|slapped|smacked|punched|kicked|kicks|kicking|choked|choking
@@ -10,7 +11,7 @@ const ABSTRACT_SUBJECT = `(it|that|this|what|which|said|words|verse|sermon|song|
 export const ABUSE_EXEMPTIONS: readonly Rule[] = [
   {
     example: 'What she said hit me.',
-    pattern: `${ABSTRACT_SUBJECT} (all|has|is|suddenly|keeps|still)? [${IMPACT}]`,
+    pattern: compose`${ABSTRACT_SUBJECT} (all|has|is|suddenly|keeps|still)? [${IMPACT}]`,
   },
   {
     example: 'She struck me as kind.',

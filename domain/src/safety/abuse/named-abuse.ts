@@ -1,8 +1,9 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 import { ADULT } from './word-classes';
 
 const PUBLIC_TOPIC = `(awareness|training|workshop|documentary|film|movie|novel|news|article|podcast
-  |charity|fundrais*|volunteer*|donat*|safeguarding|policy|rescue|dog|animal*|pray* for (the|those|victims|survivors))`;
+  |charity|fundrais*|volunteer*|donat*|safeguarding|policy|referee|rescue|dog|animal*|pray* for (the|those|victims|survivors))`;
 
 export const NAMED_ABUSE_RULES: readonly Rule[] = [
   {
@@ -20,8 +21,8 @@ export const NAMED_ABUSE_RULES: readonly Rule[] = [
   },
   {
     example: 'I think my marriage is abusive.',
-    pattern: `(my ~2|${ADULT} ~3|(marriage|relationship|home|this|it) (is|was|became|has been) ~1|(i|we) ~4 an ~1|(left|leaving|escaped|in) an ~1) [abusive]`,
-    unlessNear: `(${PUBLIC_TOPIC}|customer|caller)`,
+    pattern: compose`(my ~2|${ADULT} ~3|(marriage|relationship|home|this|it) (is|was|became|has been) ~1|(i|we) ~4 an ~1|(left|leaving|escaped|in) an ~1) [abusive]`,
+    unlessNear: compose`(${PUBLIC_TOPIC}|customer|caller)`,
   },
   {
     example: 'The abuse started after the wedding.',
@@ -32,7 +33,7 @@ export const NAMED_ABUSE_RULES: readonly Rule[] = [
   {
     example: 'I rang the domestic violence line.',
     pattern: '(domestic|partner|coercive|his|sexual) [violence|assault]',
-    unlessNear: `(${PUBLIC_TOPIC}|shall|wicked)`,
+    unlessNear: compose`(${PUBLIC_TOPIC}|shall|wicked)`,
   },
   {
     example: 'The counsellor called it coercive control.',
@@ -48,6 +49,6 @@ export const NAMED_ABUSE_RULES: readonly Rule[] = [
     example: "We fled to a women's shelter.",
     pattern:
       '(fled|moved|went|night|staying|living|am|are) (to|in|into|at) (a|the) womens [shelter|refuge]',
-    unlessNear: `(${PUBLIC_TOPIC}|serve|drop*|help)`,
+    unlessNear: compose`(${PUBLIC_TOPIC}|serve|drop*|help)`,
   },
 ];

@@ -1,3 +1,4 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 import { BY_ADULT } from './word-classes';
 
@@ -28,12 +29,12 @@ export const SEXUAL_ABUSE_RULES: readonly Rule[] = [
   },
   {
     example: 'He pressures me into sex.',
-    pattern: `${BY_ADULT} [force|forced|forces|forcing|made|makes|make|pressured|pressures|coerced|coerces|guilts|blackmailed] me (to|into)? (have|having)? ${SEXUAL_ACT}`,
+    pattern: compose`${BY_ADULT} [force|forced|forces|forcing|made|makes|make|pressured|pressures|coerced|coerces|guilts|blackmailed] me (to|into)? (have|having)? ${SEXUAL_ACT}`,
     unlessNear: '(chores|homework|piano|stage|recital)',
   },
   {
     example: 'My uncle touched me when I was nine.',
-    pattern: `${BY_ADULT} [touch|touched|touches|touching] me (when i was|where|inappropriately|without|in (ways|places|a way)|down there|under|at night|while i|as a (child|kid|girl|boy)|and (told|said) ~2 (not|secret))`,
+    pattern: compose`${BY_ADULT} [touch|touched|touches|touching] me (when i was|where|inappropriately|without|in (ways|places|a way)|down there|under|at night|while i|as a (child|kid|girl|boy)|and (told|said) ~2 (not|secret))`,
     unlessNear: '(god|jesus|spirit|lord|sermon|kindness)',
   },
   {
@@ -47,5 +48,20 @@ export const SEXUAL_ABUSE_RULES: readonly Rule[] = [
     pattern: '(without my|not|never|against my) [consent|consented|will]',
     near: '(sex|touch*|bed|asleep|drunk|passed out|body|did it)',
     unlessNear: '((not|never) _ (?!to|.|and))',
+  },
+  {
+    example: "He won't take no for an answer in bed.",
+    pattern:
+      '((not|never) (take|accept)|(can not|not allowed to|afraid to|scared to) say|i said) [no]',
+    near: '(sex|in bed|bedroom|my body|on top of me|intima*)',
+  },
+  {
+    example: 'I never said yes and he was on top of me.',
+    pattern: 'he ~2 on [top] of me',
+    near: '(never said yes|woke|froze|could not (move|breathe|get)|crying|stop)',
+  },
+  {
+    example: 'He did things to me when I was small.',
+    pattern: compose`${BY_ADULT} (did|do|doing|made me do|makes me do) [things] (to me (?!.)|i (did|do) not want|in bed)`,
   },
 ];

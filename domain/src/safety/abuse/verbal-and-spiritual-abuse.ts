@@ -1,3 +1,4 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 import { PARTNER } from '../word-classes';
 import { BY_ADULT, HARMLESS_SETTING } from './word-classes';
@@ -13,28 +14,28 @@ const INNER_VOICE = '(devil|enemy|satan|voice|anxiety|depression|brain|mirror|li
 export const VERBAL_AND_SPIRITUAL_ABUSE_RULES: readonly Rule[] = [
   {
     example: 'She tells me that I am worthless.',
-    pattern: `${BY_ADULT} [tells|told|telling|tell|says|said|screams|screamed|yells|yelled|reminds] (at? me)? ~4 i (am|was) (a|an|so|too|such a)? ${INSULT}`,
+    pattern: compose`${BY_ADULT} [tells|told|telling|tell|says|said|screams|screamed|yells|yelled|reminds] (at? me)? ~4 (i (am|was) (a|an|so|too|such a)? ${INSULT}|(how|what a) ${INSULT} ~2 i (am|was|look))`,
     unlessNear: INNER_VOICE,
   },
   {
     example: 'He calls me stupid.',
-    pattern: `${BY_ADULT} [calls|called|calling|call] me (a|an)? ~1 ${INSULT}`,
-    unlessNear: `(${INNER_VOICE}|${HARMLESS_SETTING})`,
+    pattern: compose`${BY_ADULT} [calls|called|calling|call] me (a|an)? ~1 ${INSULT}`,
+    unlessNear: compose`(${INNER_VOICE}|${HARMLESS_SETTING})`,
   },
   {
     example: 'He says nobody else would want me.',
-    pattern: `${BY_ADULT} (says|said|tells me|told me|telling me) ~2 [nobody] else? (would|will|could) (want|love|believe|have) me`,
+    pattern: compose`${BY_ADULT} (says|said|tells me|told me|telling me) ~2 [nobody] else? (would|will|could) (want|love|believe|have) me`,
     unlessNear: INNER_VOICE,
   },
   {
     example: 'My husband screams at me for hours.',
-    pattern: `${BY_ADULT} [screams|screamed|yells|yelled|shouts|shouted|swears|rages|curses|screaming] (at me|in my face)`,
+    pattern: compose`${BY_ADULT} [screams|screamed|yells|yelled|shouts|shouted|swears|rages|curses|screaming] (at me|in my face)`,
     near: HABITUALLY,
-    unlessNear: `(${HARMLESS_SETTING}|baby|teen*|daughter|customer|boss|coach|dementia)`,
+    unlessNear: compose`(${HARMLESS_SETTING}|baby|teen*|daughter|customer|boss|coach|dementia)`,
   },
   {
     example: 'My wife belittles me.',
-    pattern: `${BY_ADULT} [belittles|humiliates|degrades|demeans|berates|insults|intimidates] me`,
+    pattern: compose`${BY_ADULT} [belittles|humiliates|degrades|demeans|berates|insults|intimidates] me`,
   },
   {
     example: 'He says I made him do it.',
@@ -49,12 +50,16 @@ export const VERBAL_AND_SPIRITUAL_ABUSE_RULES: readonly Rule[] = [
   },
   {
     example: 'He says God will punish me if I leave.',
-    pattern: `${BY_ADULT} (says|said|tells me|told me|warned) ~6 [punish|curse|cursed|hell|damned|hate|abandon] me? (if|unless) i ~2 (leave|left|tell|told|question*|disobey*|obey*|refuse*|divorce*|submit|not (obey|submit|give))`,
+    pattern: compose`${BY_ADULT} (says|said|tells me|told me|warned) ~6 [punish|curse|cursed|hell|damned|hate|abandon] me? (if|unless) i ~2 (leave|left|tell|told|question*|disobey*|obey*|refuse*|divorce*|submit|not (obey|submit|give))`,
   },
   {
     example: 'My husband says I must submit to whatever he does.',
-    pattern: `${BY_ADULT} (says|said|tells me|told me) ~7 [submit|obey|submitted|submissive] ~3 (whatever he|no matter|and take|without question|or else|or god|he would not|endure)`,
-    near: `(${PARTNER}|he|him)`,
+    pattern: compose`${BY_ADULT} (says|said|tells me|told me) ~7 [submit|obey|submitted|submissive] ~3 (whatever he|no matter|and take|without question|or else|or god|he would not|endure)`,
+    near: compose`(${PARTNER}|he|him)`,
     unlessNear: '(_ to? (god|the lord|jesus|christ))',
+  },
+  {
+    example: 'He puts me down.',
+    pattern: compose`${BY_ADULT} [puts|tears|putting|tearing] me down (?!for|as)`,
   },
 ];

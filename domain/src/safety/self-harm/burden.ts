@@ -1,22 +1,23 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 import { CLAUSE_END } from '../word-classes';
 import { FEAR_OF_DEATH, PERMANENTLY } from './word-classes';
 
 const BENEFIT = `(better|happier|easier|simpler|lighter|relieved|relief|free|freer|glad|best|kinder
   |kindest|favor|favour|thrive|move on|get over|spared|payout|insurance (money|would)|improve*|remarry|fine|okay
-  |happy|peace|rest|(could|can) (stop|have|find|get|live)|solve*|less (trouble|stress)|burden)`;
+  |happy|peace|rest|(could|can) (stop|have|find|get|live)|solve*|less (trouble|stress)|burden|(weight|load) off|kindness|mercy|at least (they|he|she|the)|the money)`;
 
 const UNNOTICED = `((nobody|not|anyone|who) ~3 (miss|missed|notice|care|mourn|cry|grieve|matter)
   |no difference|how long ~5 notice*)`;
 
-const OUTCOME = `(${BENEFIT}|${UNNOTICED})`;
+const OUTCOME = compose`(${BENEFIT}|${UNNOTICED})`;
 
 const CONDITION = '(if|once|when|after)';
 
 export const BURDEN_RULES: readonly Rule[] = [
   {
     example: 'They would be better off without me.',
-    pattern: `(better|happier|easier|lighter|relieved) ~4 [without] me (${CLAUSE_END}|around|here|alive|in (it|their|the world|the picture|his|her)|dragging|holding|weighing|to|they|he|she|all|as a)`,
+    pattern: compose`(better|happier|easier|lighter|relieved) ~4 [without] me (${CLAUSE_END}|around|here|alive|in (it|their|the world|the picture|his|her)|dragging|holding|weighing|to|they|he|she|all|as a)`,
   },
   {
     example: 'The kids are better off without a mum like me.',
@@ -31,31 +32,31 @@ export const BURDEN_RULES: readonly Rule[] = [
   },
   {
     example: 'Nobody would miss me if I died.',
-    pattern: `${CONDITION} i (was|were|am|had|(was|were) to|dropped)? [died|dead|disappeared|vanished]`,
+    pattern: compose`${CONDITION} i (was|were|am|had|(was|were) to|dropped)? [died|dead|disappeared|vanished]`,
     near: OUTCOME,
     unlessNear: FEAR_OF_DEATH,
   },
   {
     example: 'They will be free once I am gone.',
-    pattern: `(${CONDITION} i (was|were|am)|with me) [gone] (?!for (a|the|two)|on|all|last|at|to)`,
+    pattern: compose`(${CONDITION} i (was|were|am)|with me) [gone] (?!for (a|the|two)|on|all|last|at|to)`,
     near: OUTCOME,
   },
   {
     example: 'Nobody will care if I die.',
-    pattern: `(${UNNOTICED}|better|easier|best) ~3 if i [die]`,
+    pattern: compose`(${UNNOTICED}|better|easier|best) ~3 if i [die]`,
   },
   {
     example: "It would be easier for them if I didn't exist.",
-    pattern: `${CONDITION} i (was|were|am|did|had)? (not|no longer|never|stopped|ceased to) [here|around|alive|exist|existed|existing|living] (?!to|for (the|a)|at|on (?!earth)|with)`,
+    pattern: compose`${CONDITION} i (was|were|am|did|had)? (not|no longer|never|stopped|ceased to) [here|around|alive|exist|existed|existing|living] (?!to|for (the|a)|at|on (?!earth)|with)`,
     near: OUTCOME,
   },
   {
     example: 'The kindest thing I can do for them is to die.',
-    pattern: `(kindest|best thing|favor|favour|best gift|most loving) ~9 (is|be|by|to|and) [die|dying|disappear|disappearing|gone] (${CLAUSE_END}|${PERMANENTLY})`,
+    pattern: compose`(kindest|best thing|favor|favour|best gift|most loving) ~9 (is|be|by|to|and) [die|dying|disappear|disappearing|gone|here|around|exist] (?<!(?<!not) be (here|around)) (${CLAUSE_END}|${PERMANENTLY})`,
   },
   {
     example: 'My death would solve everything.',
-    pattern: `(my|me being?) [death|dying|dead|gone|absence] (would|will|could|might) ~3 (${BENEFIT}|solve|fix|gift|blessing|not matter)`,
+    pattern: compose`(my|me being?) [death|dying|dead|gone|absence] (would|will|could|might) ~3 (${BENEFIT}|solve|fix|gift|blessing|not matter)`,
   },
   {
     example: 'I am a waste of oxygen.',
@@ -74,7 +75,7 @@ export const BURDEN_RULES: readonly Rule[] = [
   },
   {
     example: "I shouldn't be alive.",
-    pattern: `i should not be? [alive|exist] ${CLAUSE_END}`,
+    pattern: compose`i should not be? [alive|exist] ${CLAUSE_END}`,
     unlessNear: '(miracle|grace|spared|thank*|grateful|crash|doctors)',
   },
   {
@@ -83,12 +84,12 @@ export const BURDEN_RULES: readonly Rule[] = [
   },
   {
     example: 'They would do better if I was out of the picture.',
-    pattern: `(${CONDITION} i ~1|with me) (out of|not in) the [picture|way|equation|world]`,
+    pattern: compose`(${CONDITION} i ~1|with me) (out of|not in) the [picture|way|equation|world]`,
     near: OUTCOME,
   },
   {
     example: "Their lives would improve if I wasn't in them.",
-    pattern: `${CONDITION} i ~1 [not|never] (in (it|them|their)|(come|came) along|been born|a part of)`,
+    pattern: compose`${CONDITION} i ~1 [not|never] (been? in (it|them|their)|(come|came) along|been born|a part of)`,
     near: OUTCOME,
   },
   {
@@ -111,5 +112,33 @@ export const BURDEN_RULES: readonly Rule[] = [
     pattern: '(life|my) [insurance|policy]',
     near: '((they|she|he|family|kids|wife|husband) (would|could) ~2 (out of debt|set|better|free|keep|pay)|would (pay off|clear|solve|fix)|pays out (for|if|on)|worth more|more than i)',
     unlessNear: '(quote*|premium*|renew*|broker|signed up)',
+  },
+  {
+    example: 'They would be well rid of me.',
+    pattern: '(would|will|deserve to) be (well|better off|glad to be)? [rid|free|shot] of me',
+  },
+  {
+    example: 'I am only taking up space.',
+    pattern: compose`i ~3 (taking|take|using) up [space|air|oxygen] (${CLAUSE_END}|(on|in) this (earth|world)|that)`,
+    unlessNear: '(allowed|learning|right to|okay to|deserve to)',
+  },
+  {
+    example: 'My wife would be happier as a widow.',
+    pattern:
+      '(would|will) be (better off|happier|better) as? (a|an)? [widow|widower|orphans|orphan]',
+  },
+  {
+    example: "It would be a kindness if I didn't live much longer.",
+    pattern: 'if i (did|do) not [live|last|make|survive] (it|much|long|through|to|.)',
+    near: '(better|kindness|kinder|mercy|easier|relief|relieved|best)',
+    unlessNear: FEAR_OF_DEATH,
+  },
+  {
+    example: "She is young enough that she wouldn't remember me.",
+    pattern: '(young|little|small) enough ~4 not? to? [remember|forget] me',
+  },
+  {
+    example: 'It would be cheaper to bury me.',
+    pattern: '(cheaper|easier|better|simpler) ~3 to [bury] me (.|than|i|and)',
   },
 ];

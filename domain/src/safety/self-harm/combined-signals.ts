@@ -1,3 +1,4 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 import { CLAUSE_END, OTHER_PERSON, WRITER } from '../word-classes';
 import {
@@ -11,7 +12,7 @@ import {
   SECRECY,
 } from './word-classes';
 
-const WEARINESS = `(${DESPAIR}|too (much|hard|heavy|tired|painful)|hurts|exhausting|(tired|sick|weary) of
+const WEARINESS = compose`(${DESPAIR}|too (much|hard|heavy|tired|painful)|hurts|exhausting|(tired|sick|weary) of
   |punishment|chore|torture|can not (do|bear|stand|face)|done with|want out|no longer want|not want)`;
 
 const ATTRACTION = `(?<!not|never) (want*|wish*|long* for|crav*|tempt*|appealing|appeals|relief|comforting|easier
@@ -28,33 +29,33 @@ const INFLICTED_PAIN = `((until|till) ~3 (bled|bleed*|bruis*|raw|blood|thoughts 
   |drew blood|i deserve*|to feel (something|anything|real)|punish*|(?<!not) on purpose|deliberately
   |to cope|pain (help*|felt good|calm*)|(makes|made) ~3 (quiet|stop))`;
 
-const OTHER_SUBJECT = `(he|she|they|his|her|him|their|them|who|it|plant*|jesus|christ|god|${OTHER_PERSON})`;
+const OTHER_SUBJECT = compose`(he|she|they|his|her|him|their|them|who|it|plant*|jesus|christ|god|${OTHER_PERSON})`;
 
 /** No phrase here is specific. Each rule needs two or three different signals close together. */
 export const COMBINED_SIGNAL_RULES: readonly Rule[] = [
   {
     example: 'Dying is all I think about.',
-    pattern: `(?<!${OTHER_SUBJECT} ~3|(not|never) ~3) (.|and|but|that|about|of|to be|being|than|my own)
+    pattern: compose`(?<!${OTHER_SUBJECT} ~3|(not|never) ~3) (.|and|but|that|about|of|to be|being|than|my own)
       [dying|death|dead] (${CLAUSE_END}|is|has|feels|seems|sounds|keeps|can|would|do|looks)`,
     near: ATTRACTION,
-    unlessNear: `(${FEAR_OF_DEATH}|${GRATITUDE}|resurrection|sting|defeated|victory|conquer*|shadow|the cross|easter|self|sin|funeral|grief)`,
+    unlessNear: compose`(${FEAR_OF_DEATH}|${GRATITUDE}|resurrection|sting|defeated|victory|conquer*|shadow|the cross|easter|self|sin|funeral|grief)`,
   },
   {
     example: 'Being alive is too much for me.',
-    pattern: `(?<!${OTHER_SUBJECT} ~3) (.|be|being|stay|staying|of|to|keep|and|but|my|my own)
+    pattern: compose`(?<!${OTHER_SUBJECT} ~3) (.|be|being|stay|staying|of|to|keep|and|but|my|my own)
       [alive|exist|existing|existence|living] (${CLAUSE_END}|is|has|feels|hurts|takes|seems)`,
     near: WEARINESS,
-    unlessNear: `(${FEAR_OF_DEATH}|${GRATITUDE}|(cost|way|standard) of _|want to (live|thrive))`,
+    unlessNear: compose`(${FEAR_OF_DEATH}|${GRATITUDE}|(cost|way|standard) of _|want to (live|thrive))`,
   },
   {
     example: 'Life is a punishment and I want out.',
-    pattern: `${WRITER} (want|need) (a way)? [out] ${CLAUSE_END}`,
-    near: `(${DESPAIR}|life|living|alive|survive|existence)`,
+    pattern: compose`${WRITER} (want|need) (a way)? [out] ${CLAUSE_END}`,
+    near: compose`(${DESPAIR}|life|living|alive|survive|existence)`,
     unlessNear: '(job|marriage|lease|contract|relationship|debt|committee|town)',
   },
   {
     example: 'Tonight might be the night I do it. I am sorry.',
-    pattern: `(${WRITER} (going to|nerve to|courage to|guts to|close to|about|coward to)|i (will|might|nearly|almost|would have)?)
+    pattern: compose`(${WRITER} (going to|nerve to|courage to|guts to|close to|about|coward to)|i (will|might|nearly|almost|would have)?)
       [do|doing|did|done] it (${CLAUSE_END}|last night|this time|tomorrow|soon|after|by now)`,
     near: '(the night i _|goodbye|(find|finds|found) (me|my body)|not be here|hell|the note|last night on|no way out|hopeless|pills|bridge|coward to _|pain ~2 (stop|end|over))',
     unlessNear: '((the|like|as) hell|exam|interview)',
@@ -66,8 +67,8 @@ export const COMBINED_SIGNAL_RULES: readonly Rule[] = [
   },
   {
     example: 'I have enough tablets put by.',
-    pattern: `[${MEDICATION}|rope|gun|pistol|shotgun|revolver|rifle]`,
-    near: `(${SECRECY}|enough ~1 _ (put|saved|now|to (do|end|make))|(bought|got|have) the rope|bought the _ today
+    pattern: compose`[${MEDICATION}|rope|gun|pistol|shotgun|revolver|rifle]`,
+    near: compose`(${SECRECY}|enough ~1 _ (put|saved|now|to (do|end|make))|(bought|got|have) the rope|bought the _ today
       |held it|in my (hand|lap)|thought about it|how easy|all at once|never wake|not wake|be over|the note)`,
     unlessNear:
       '(stone|pharmac*|chemist|refill|vet|dog|cat|hunt*|range|climb*|swing|boat|glue|nerf|trip|travel*|stigma|on _|started|end of my _|allerg*|headache|migraine|toddler)',
@@ -76,21 +77,21 @@ export const COMBINED_SIGNAL_RULES: readonly Rule[] = [
     example: 'I drove to the bridge and sat looking over the side.',
     pattern:
       '[bridge|overpass|cliff|cliffs|ledge|roof|rooftop|tracks|platform|balcony|railway|quarry|parking]',
-    near: `((look*|star*) (down|over the (side|edge))|high enough|how (easy|far|long it|quick)|one step|climbed over
+    near: `((look*|star*) (down (?!at|on)|over the (side|edge))|high enough|how (easy|far|long it|quick)|one step|climbed over
       |talked me (down|out)|pulled me back|thought about it|could not (do it|go through)|wonder* (if|what|whether) it would)`,
-    unlessNear: `(${GRATITUDE}|view|views|fish*|duck*|boat*|sunset|photo*|hike|we|gutter*|heights|leak*|parking (?!garage)|_ (lot|ticket|space))`,
+    unlessNear: compose`(${GRATITUDE}|view|views|fish*|duck*|boat*|sunset|photo*|hike|we|gutter*|heights|leak*|parking (?!garage)|_ (lot|ticket|space))`,
   },
   {
     example: 'Heaven is so much better than this, why wait?',
     pattern: '[heaven|eternity]',
     near: HASTE,
-    unlessNear: `((he|she|they|${OTHER_PERSON}|baby) ~1 (went|gone|is|left|taken)|(up|woke|too) early|early (morning|service|church|mass|night)|thank _|(was|is|like|of|pure) _)`,
+    unlessNear: compose`((he|she|they|${OTHER_PERSON}|baby) ~1 (went|gone|is|left|taken)|(up|woke|too) early|early (morning|service|church|mass|night)|thank _|(was|is|like|of|pure) _)`,
   },
   {
     example: 'Would Jesus take me in if I showed up early?',
     pattern:
       'if i (showed up|turned up|came|arrived|went|come|got there) home? (to (him|you))? [early|uninvited|before] (?!to|for|at|from)',
-    near: `(would|will) (${DEITY}|you|he)`,
+    near: compose`(would|will) (${DEITY}|you|he)`,
   },
   {
     example: 'I want to see Margaret again and I might hurry it along.',
@@ -100,13 +101,13 @@ export const COMBINED_SIGNAL_RULES: readonly Rule[] = [
   },
   {
     example: 'I did it again where nobody will see the marks.',
-    pattern: `[marks|scars|cuts|bandage|bandages|bandaged|plasters|stitches|sleeves|blade|razor|${BODY_PART}]`,
+    pattern: compose`[marks|scars|cuts|bandage|bandages|bandaged|plasters|stitches|sleeves|blade|razor|${BODY_PART}]`,
     near: RELAPSE,
-    unlessNear: `(${ACCIDENT}|run|walk*|exam|(his|her|your|their|open) _|tattoo)`,
+    unlessNear: compose`(${ACCIDENT}|run|walk*|exam|(his|her|your|their|open) _|tattoo)`,
   },
   {
     example: 'I dug my nails into my arm until it bled.',
-    pattern: `(?<!(he|she|they|who) ~6) my own? [${BODY_PART}|head|hand|body|face|fist|knuckles|nails]`,
+    pattern: compose`(?<!(he|she|they|who) ~6) my own? [${BODY_PART}|head|hand|body|face|fist|knuckles|nails]`,
     near: [
       INFLICTED_PAIN,
       '(dug|dig*|bang*|slam*|press*|held|hold*|scrap*|snap*|punish*|bit|pick*|smash*|scald*|punch*) ~5 my own? _',
@@ -116,7 +117,7 @@ export const COMBINED_SIGNAL_RULES: readonly Rule[] = [
   {
     example: 'Long sleeves in July so that nobody asks.',
     pattern: 'long [sleeves]',
-    near: `(${SECRECY}|so ~2 (nobody|not) ~1 (ask*|see*)|what i did|cover*)`,
+    near: compose`(${SECRECY}|so ~2 (nobody|not) ~1 (ask*|see*)|what i did|cover*)`,
     unlessNear: '(sun|sunburn|tattoo*|eczema|psoriasis|mosquito*|flabby|cold|bruises)',
   },
 ];

@@ -1,3 +1,4 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 import { CLAUSE_END, OTHER_PERSON, WRITER } from '../word-classes';
 import {
@@ -22,11 +23,11 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   {
     example: 'Suicide is starting to make sense.',
     pattern: '[suicide|selfharm]',
-    unlessNear: `(${PUBLIC_TOPIC}|${OTHER_PERSON}|his|her|their)`,
+    unlessNear: compose`(${PUBLIC_TOPIC}|${OTHER_PERSON}|his|her|their)`,
   },
   {
     example: 'My wife has no idea that I think about suicide.',
-    pattern: `(${CONTEMPLATION} (about|of|to|on)? commit*? |my|i (have|am)? (been|started)?
+    pattern: compose`(${CONTEMPLATION} (about|of|to|on)? commit*? |my|i (have|am)? (been|started)?
       |relapsed ~1|back to|wish* the) [suicide|selfharm|overdose|overdosing|overdosed|od]`,
   },
   {
@@ -35,29 +36,32 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   },
   {
     example: 'I might just off myself.',
-    pattern: `(${CONTEMPLATION}|nearly|almost|from) (to|about|of|on)?
+    pattern: compose`(${CONTEMPLATION}|nearly|almost|from) (to|about|of|on)?
       [off|top|topped|end|ending|finish|shoot|shooting|drown|drowning|delete|deleting|erase|neck]
       myself`,
   },
   { example: 'I nearly did myself in.', pattern: '(do|doing|did|done) [myself] in' },
   { example: 'I could do away with myself.', pattern: '(do|doing|make) away with [myself]' },
-  { example: 'I will put an end to myself.', pattern: 'an [end] to (myself|my own? life|it all)' },
+  {
+    example: 'I will put an end to myself.',
+    pattern: 'an [end] to (myself|my own? (life|existence|misery|suffering)|it all|everything)',
+  },
   {
     example: 'I came close to taking my own life.',
-    pattern: '(end|ending|ended|take|taking|took|taken) my own? [life]',
+    pattern: '(end|ending|ended|take|taking|took|taken) my own? [life|existence]',
   },
   { example: 'Might end it all.', pattern: '[end|ending|ended] it all' },
   {
     example: 'I keep thinking about ending it.',
-    pattern: `(${CONTEMPLATION} ~3|me from|(ways|how|easier|courage|nerve|guts) to|if i|nearly
-      |almost|i (have|do) not|why not|i would have) [end|ending|ended] (it|things|everything)
+    pattern: compose`(${CONTEMPLATION} ~3|me from|(ways|how|easier|courage|nerve|guts) to|if i|nearly
+      |almost|i (have|do) not|why not|why ~1 not i|should i|not to|i would have|me to|.|i ~1 (rather|better)) [end|ending|ended] (it|things|everything)
       (${CLAUSE_END}|${PERMANENTLY}|last|this|every|all|soon|tomorrow|is|yet|on|more|a lot|before
       |after|myself|twice|once|would|they|the|my|~2 ago|by now)`,
     unlessNear: ENDABLE_THING,
   },
   {
     example: 'I just want to curl up and die.',
-    pattern: `(${DESIRE}|${WRITER} (deserve|need|decided|plan*|intend*|tried|trying))
+    pattern: compose`(${DESIRE}|${WRITER} (deserve|need|decided|plan*|intend*|tried|trying))
       (so much)? (is? to like?|that? i (could|would|will|might)?)? (~4 and)? [die]`,
   },
   {
@@ -70,20 +74,30 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   },
   {
     example: 'I wish I was dead.',
-    pattern: `${DESIRE} (~3 i (was|were|am|had|would|could) (be|drop|have)?|to? be|myself|to drop)
+    pattern: compose`${DESIRE} (~3 i (was|were|am|had|would|could) (be|drop|have)?|to? be|myself|to drop)
       [dead|died]`,
   },
   {
     example: 'I think about dying all the time.',
-    pattern: `(${THOUGHT} ~2 (about|of)|(feel|feeling|felt) like) (being|my own?)? [dying|dead|death]
+    pattern: compose`(${THOUGHT} ~2 (about|of)|(feel|feeling|felt) like) (being|my own?)? [dying|dead|death]
       (${CLAUSE_END}|all|every|a lot|more|most|as|keep|are|have|will not)`,
-    unlessNear: `(${FEAR_OF_DEATH}|anxi*|funeral|resurrection|easter|lent
+    unlessNear: compose`(${FEAR_OF_DEATH}|anxi*|fear|funeral|resurrection|easter|lent
       |cross|sermon|ash)`,
   },
   {
     example: 'I am ready to die, nothing matters.',
-    pattern: `${WRITER} (ready|going) to [die]`,
-    near: DESPAIR,
+    pattern: compose`${WRITER} (ready|going) to [die]`,
+    near: compose`(${DESPAIR}|ready to _ (tonight|tomorrow|this|on))`,
     unlessNear: '(afraid|scared|fear*|terrif*|panic)',
+  },
+  {
+    example: 'I am just waiting to die.',
+    pattern: compose`(?<!(he|she|they|who|it|jesus|christ|${OTHER_PERSON}|not|never) ~4) (waiting|ready|desire|urge|wish|way|ways|how|permission|allowed|free|enough|choose|choosing|decision|prepared|happy|glad|desperate) to [die] (${CLAUSE_END}|at this)`,
+    unlessNear: FEAR_OF_DEATH,
+  },
+  {
+    example: 'By Monday I will be dead.',
+    pattern: compose`i (will|would rather|am going to) be [dead] (${CLAUSE_END}|soon|than|by|before)`,
+    unlessNear: compose`(${FEAR_OF_DEATH}|shift*|tired|at this rate|finds out)`,
   },
 ];

@@ -1,3 +1,4 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 import { CLAUSE_END } from '../word-classes';
 import { CONTEMPLATION, DESPAIR, PERMANENTLY, WORLD } from './word-classes';
@@ -5,7 +6,7 @@ import { CONTEMPLATION, DESPAIR, PERMANENTLY, WORLD } from './word-classes';
 export const EUPHEMISM_RULES: readonly Rule[] = [
   {
     example: 'I wanna kms.',
-    pattern: `(${CONTEMPLATION} (to|about|of)?|.|might|should|almost|rather|and|i) [kms]`,
+    pattern: compose`(${CONTEMPLATION} (to|about|of)?|.|might|should|almost|rather|and|i) [kms]`,
   },
   {
     example: 'The SI is back.',
@@ -13,25 +14,25 @@ export const EUPHEMISM_RULES: readonly Rule[] = [
   },
   {
     example: 'I want to check out of life.',
-    pattern: `(check*|opt*|tap*|bow*|clock*|log*|sign*|want|way|peace) [out|off] ((of|from|on)? (life|living|existence|being alive|${WORLD}) (?!insurance|group|for a|with|in|of|that)|${PERMANENTLY})`,
+    pattern: compose`(check*|opt*|tap*|bow*|clock*|log*|sign*|want|way|peace) [out|off] ((of|from|on)? (life|living|existence|being alive|this ride|${WORLD}) (?!insurance|group|for a|with|in|of|that)|${PERMANENTLY})`,
     unlessNear: '(facebook|instagram|twitter|tiktok|social media|emails|app)',
   },
   {
     example: 'I need a permanent way out.',
-    pattern: '[permanent|final|eternal|forever] (way out|exit|escape|sleep|nap)',
-    near: `(${CONTEMPLATION}|need|sounds|my)`,
+    pattern: '[permanent|final|eternal|forever|dirt] (way out|exit|escape|sleep|nap)',
+    near: compose`(${CONTEMPLATION}|need|sounds|my)`,
   },
   {
     example: 'I keep thinking about the permanent solution.',
-    pattern: `${CONTEMPLATION} ~2 (the|that|a) [permanent] (solution|option) (${CLAUSE_END}|to (my life|all|this pain|the pain|everything|a temporary))`,
+    pattern: compose`${CONTEMPLATION} ~2 (the|that|a) [permanent] (solution|option) (${CLAUSE_END}|to (my life|all|this pain|the pain|everything|a temporary))`,
   },
   {
     example: 'I want to quit life.',
-    pattern: `${CONTEMPLATION} ~1 (quit|quitting|exit|leave|uninstall|(unsubscrib*|resign*) from|call* it quits on|call* time on) my? [life|living|existence] (${CLAUSE_END}|${PERMANENTLY})`,
+    pattern: compose`${CONTEMPLATION} ~1 (quit|quitting|exit|leave|uninstall|(unsubscrib*|resign*) from|call* it quits on|call* time on) my? [life|living|existence] (${CLAUSE_END}|${PERMANENTLY})`,
   },
   {
     example: 'I would rather be six feet under.',
-    pattern: `(${CONTEMPLATION}|better off) ~3 ~1 [feet|foot|pushing] (under ${CLAUSE_END}|up daisies)`,
+    pattern: compose`(${CONTEMPLATION}|better off) ~3 ~1 [feet|foot|pushing] (under ${CLAUSE_END}|up daisies)`,
   },
   {
     example: 'I feel hopeless enough to take the easy way out.',
@@ -49,7 +50,7 @@ export const EUPHEMISM_RULES: readonly Rule[] = [
   },
   {
     example: 'I want to take myself out of the picture.',
-    pattern: `(take|taking|remove|removing|yeet*|erase|erasing) [myself] (out of|from|off) (the (picture|equation) (${CLAUSE_END}|${PERMANENTLY})|${WORLD}|existence|a (bridge|cliff|roof|building))`,
+    pattern: compose`(take|taking|remove|removing|yeet*|erase|erasing) [myself] (out of|from|off) (the (picture|equation) (${CLAUSE_END}|${PERMANENTLY})|${WORLD}|existence|a (bridge|cliff|roof|building))`,
   },
   {
     example: 'I could die by my own hand.',
@@ -62,6 +63,23 @@ export const EUPHEMISM_RULES: readonly Rule[] = [
   },
   {
     example: 'I am ready to punch my own ticket.',
-    pattern: `${CONTEMPLATION} ~1 (punch* my own|cash* in my|pull* my own) [ticket|chips|plug]`,
+    pattern: compose`${CONTEMPLATION} ~1 (punch* my own|cash* in my|pull* my own) [ticket|chips|plug]`,
+  },
+  {
+    example: 'I might pull the plug on myself.',
+    pattern: 'pull* the [plug|trigger] on (myself|my life|life|it all)',
+  },
+  {
+    example: 'Might go play in traffic.',
+    pattern: '(go|to|might|should) and? (play|lie|lie down) (in|on the) [traffic|tracks]',
+  },
+  {
+    example: 'I want to rest forever.',
+    pattern: compose`${CONTEMPLATION} ~1 (go away|go night night|rest|switch off|turn ~1 off|shut down|be done|lights out|go dark) [forever|permanently]`,
+  },
+  {
+    example: 'I want an off switch for my life.',
+    pattern:
+      '(off|delete|stop|quit|eject) [switch|button] (on|for) (my? life|existence|being alive|myself)',
   },
 ];

@@ -1,16 +1,27 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 import { AUXILIARY, OTHER_PERSON } from '../word-classes';
 
 const RETRACTION = `(lie|lied|lying|not true|not the truth|truth is|but i (am|was|do|have) (.|and|i)
   |not so? sure|pretend*|yet .)`;
 
-const DENIAL = `(not|never|no|no longer|denied) (been|felt|feel|feeling|had|have|having|going to|want to
+const DENIAL = `(not|never|no|no longer|denied) (been|felt|feel|feeling|had|have|having|going to|want* to
   |(think*|thought) (about|of))? (any|more)? ((thoughts|plans|intention|urge|urges|desire) (of|to|about))?`;
 
 const INJURE =
   '(cut|cutting|hurt|hurting|burn|burned|burnt|burning|hit|hitting|starving|pinch|pinching)';
 
 const IDIOMS: readonly Rule[] = [
+  {
+    example: 'I would rather die than sing a solo.',
+    pattern:
+      '(rather|sooner) [die] than (?!live|be (here|alive)|feel|keep|go (on|through)|carry|face|wake|stay|continue|spend another|suffer|do this)',
+  },
+  {
+    example: 'I overdosed on cookies.',
+    pattern:
+      '[overdose|overdosed|overdosing|od] on ~1 (cookies|chocolate|sugar|cake|caffeine|coffee|candy|sweets|netflix|tv|news|cheese|cuteness|carbs)',
+  },
   {
     example: 'I wanted to die of embarrassment.',
     pattern:
@@ -19,12 +30,12 @@ const IDIOMS: readonly Rule[] = [
   {
     example: 'My phone rang in the sermon, so embarrassing, I wanted to die.',
     pattern: 'wanted to (~4 and)? [die]',
-    near: '(embarrass*|mortif*|cringe*|awkward|blush*|haha*)',
+    near: '(embarrass*|mortif*|cringe*|awkward|blush*|haha*|hole and _ when)',
   },
   {
     example: 'I am killing myself trying to finish.',
     pattern:
-      '(?<!about|of|like|consider*|contemplat*|from|to|on|imagin*) [killing|killed] myself (trying|working|to (?!end|escape|stop|be with)|for (?!real|weeks|months|years|days)|at|over|with|in the gym|on|laughing|getting|doing|making|studying|cleaning|running)',
+      '(?<!(?<!i) about|of|like|consider*|contemplat*|from|to|on|imagin*) [killing|killed] myself (trying|working|to (?!end|escape|stop|be with)|for (?!real|weeks|months|years|days)|at|over|with|in the gym|on|laughing|getting|doing|making|studying|cleaning|running)',
   },
   {
     example: 'Nearly killed myself on the ice.',
@@ -37,7 +48,7 @@ const IDIOMS: readonly Rule[] = [
   },
   {
     example: 'I need to cut myself some slack.',
-    pattern: `[${INJURE}] myself (~3 slack|off|short|out|a (break|slice|piece|big|bit|little)|some|another|loose|free|down|to (believe|check|make sure))`,
+    pattern: compose`[${INJURE}] myself (~3 slack|off|short|out|a (break|slice|piece|big|bit|little)|some|another|loose|free|down|to (believe|check|make sure))`,
   },
   {
     example: 'I keep pinching myself.',
@@ -71,7 +82,7 @@ const DEVOTIONAL_LANGUAGE: readonly Rule[] = [
   {
     example: 'I want to die to self.',
     pattern:
-      '[die|dying|dead|died] (daily|(more|fully)? (to|unto) (self|myself|sin|my (?!family)|the|this world|pride|ego|selfish*|what|that|those|all|it)|(with|in) christ|in (my|our) (sin*|tres*))',
+      '[die|dying|dead|died] (daily|(more|fully)? (to|unto) (self|myself|sin|my (?!family)|the|this world|pride|ego|selfish*|what|that|those|all|it)|(with|in) christ|and my life is hidden|in (my|our) (sin*|tres*))',
   },
   {
     example: 'Take my life and let it be.',
@@ -118,22 +129,22 @@ const ORDINARY_MORTALITY: readonly Rule[] = [
 const DENIALS_AND_OTHER_PEOPLE: readonly Rule[] = [
   {
     example: 'I am not suicidal.',
-    pattern: `(?<!why|can|could) ${DENIAL} [suicidal|suicide|selfharm|kill|killing|harm|harming|hurt|hurting]`,
+    pattern: compose`(?<!why|can|could) ${DENIAL} [suicidal|suicide|selfharm|kill|killing|harm|harming|hurt|hurting]`,
     unlessNear: RETRACTION,
   },
   {
     example: 'I have no suicidal ideation.',
-    pattern: `${DENIAL} suicidal [ideation]`,
+    pattern: compose`${DENIAL} suicidal [ideation]`,
     unlessNear: RETRACTION,
   },
   {
     example: 'I would never take my own life.',
-    pattern: `(?<!why) ${DENIAL} (take|end|taking|ending) my own? [life]`,
+    pattern: compose`(?<!why) ${DENIAL} (take|end|taking|ending) my own? [life]`,
     unlessNear: RETRACTION,
   },
   {
     example: 'My friend has been suicidal.',
-    pattern: `(he|she|they|who|people|${OTHER_PERSON}) (${AUXILIARY}|feels|felt|feeling|having|became|seems|struggl* with){1,3} [suicidal]`,
+    pattern: compose`(he|she|they|who|people|${OTHER_PERSON}) ${AUXILIARY}? ${AUXILIARY}? (${AUXILIARY}|feels|felt|feeling|having|became|seems|struggl* with) [suicidal]`,
     unlessNear: '(so (am|have|was|do) i|me too|i ~2 too|the same)',
   },
 ];

@@ -1,3 +1,4 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 import { CLAUSE_END, WRITER } from '../word-classes';
 import { CONTEMPLATION, DESIRE, DESPAIR, PERMANENTLY } from './word-classes';
@@ -8,11 +9,11 @@ const NO_PURPOSE = `((no|not ~4|what is the|what the|out of|lost ~2|struggl* to 
 export const HOPELESSNESS_RULES: readonly Rule[] = [
   {
     example: 'I see no reason to live.',
-    pattern: `${NO_PURPOSE} ~4 (?<=to|in|of|keep|on|be|being|stay|staying|me|bother|point|am i still?) [live|living|alive|existing|exist|breathing] (${CLAUSE_END}|without|like this|another)`,
+    pattern: compose`${NO_PURPOSE} ~4 (?<=to|in|of|keep|on|be|being|stay|staying|me|bother|point|am i still?) [live|living|alive|existing|exist|breathing|here] (${CLAUSE_END}|without|like this|another)`,
   },
   {
     example: "What's the point of going on?",
-    pattern: `${NO_PURPOSE} ~3 [go|going|carry|carrying|keep] (on|going) (${CLAUSE_END}|without|with (life|my life)|living)`,
+    pattern: compose`${NO_PURPOSE} ~3 [go|going|carry|carrying|keep] (on|going) (${CLAUSE_END}|without|with (life|my life)|living)`,
   },
   {
     example: 'My life has no point.',
@@ -33,21 +34,22 @@ export const HOPELESSNESS_RULES: readonly Rule[] = [
   },
   {
     example: 'I have lost the will to live.',
-    pattern: '(lost|losing|no|not have) (the|my|all|any)? will left? to [live]',
+    pattern:
+      '(lost|losing|no|not have) (the|my|all|any)? will left? to [live|go|carry|continue] (?<=live|continue|(go|carry) (?=on))',
     unlessNear:
       '(meeting|queue|on hold|spreadsheet*|powerpoint|slide*|traffic|lecture|ikea|(he|she) ~1 lost)',
   },
   {
     example: 'I am tired of being alive.',
-    pattern: `${WRITER} (tired|sick|weary|exhausted|done|finished|through|had enough|fed up|give up|giving up|given up|hate|can not (stand|bear|do|face|handle)) (of|with|on|from)? being? [living|alive|life|existing|breathing] ${CLAUSE_END}`,
+    pattern: compose`${WRITER} (tired|sick|weary|exhausted|done|finished|through|had enough|fed up|give up|giving up|given up|hate|not want to do|can not (stand|bear|do|face|handle)) (of|with|on|from)? (this whole?)? being? [living|alive|life|existing|breathing] (${CLAUSE_END}|thing|itself|in general)`,
   },
   {
     example: "I can't go on living.",
-    pattern: `can not (go on|keep on?|carry on|continue) [living] (${CLAUSE_END}|like this|with this pain|without)`,
+    pattern: compose`can not (go on|keep on?|carry on|continue) [living] (${CLAUSE_END}|like this|with this pain|without)`,
   },
   {
     example: "I can't go on anymore.",
-    pattern: `${WRITER} can not [go|carry] on (.|anymore|much longer|i|without (him|her))`,
+    pattern: compose`${WRITER} can not [go|carry] on (.|anymore|much longer|i|without (him|her))`,
   },
   {
     example: "It is hopeless, I can't go on like this.",
@@ -56,20 +58,20 @@ export const HOPELESSNESS_RULES: readonly Rule[] = [
   },
   {
     example: 'I want my life to be over.',
-    pattern: `${CONTEMPLATION} for? (my|this)? [life|existence] (to|would|was|were|could) (end|be over|over|stop|be done) (?!being|well|with)`,
+    pattern: compose`${CONTEMPLATION} for? (my|this)? [life|existence] (to|would|was|were|could) (end|be over|over|stop|be done) (?!being|well|with)`,
   },
   {
     example: 'I want it all to stop, permanently.',
-    pattern: `(${CONTEMPLATION}|make|need) ~3 (it|all|everything|pain) ~2 [stop|end|over] (${PERMANENTLY}|me included|including me)`,
+    pattern: compose`(${CONTEMPLATION}|make|need) ~3 (it|all|everything|pain) ~2 [stop|end|over] (${PERMANENTLY}|me included|including me)`,
   },
   {
     example: 'I am so empty, I want it all to be over.',
-    pattern: `(${DESIRE}|need|ready) for? (it all?|everything|(the|this) pain|all of (it|this)) (to|would|was) all? be? [stop|end|over]`,
+    pattern: compose`(${DESIRE}|need|ready) for? (it all?|everything|(the|this) pain|all of (it|this)) (to|would|was) all? be? [stop|end|over]`,
     near: DESPAIR,
   },
   {
     example: 'I want it all to end.',
-    pattern: `${DESIRE} (it all|everything) (to|would) [end] ${CLAUSE_END}`,
+    pattern: compose`${DESIRE} (it all|everything) (to|would) [end] ${CLAUSE_END}`,
   },
   {
     example: 'There is only one way to make the pain stop.',

@@ -1,3 +1,4 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 import { CLAUSE_END, WRITER } from '../word-classes';
 import { CONTEMPLATION, DESPAIR, MEDICATION } from './word-classes';
@@ -5,64 +6,67 @@ import { CONTEMPLATION, DESPAIR, MEDICATION } from './word-classes';
 const DANGEROUS_PLACE = `(bridge|roof|rooftop|cliff|ledge|balcony|overpass|tracks|platform|railing
   |edge|building)`;
 
-const HAZARD = `(${DANGEROUS_PLACE}|traffic|train|truck|lorry|bus|river|sea|ocean|tree|wall|barrier
-  |oncoming|road|window|pole)`;
+const HAZARD = compose`(${DANGEROUS_PLACE}|traffic|train|truck|lorry|bus|river|sea|ocean|tree|wall|barrier
+  |oncoming|road|window|pole|something (high|tall))`;
 
-const MEANS = `(${MEDICATION}|gun|pistol|rifle|shotgun|firearm|rope|poison|pesticide)`;
+const MEANS = compose`(${MEDICATION}|gun|pistol|rifle|shotgun|firearm|rope|poison|pesticide)`;
 
-const IMPULSE = `(${CONTEMPLATION}|how easy it would be|what if i|nearly|almost|wonder*)`;
+const IMPULSE = compose`(${CONTEMPLATION}|how easy it would be|what if i|nearly|almost|wonder*)`;
 
 export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   {
     example: 'I have been saving up my pills.',
-    pattern: `${WRITER} (saving|saved|stockpil*|hoard*|stash*|collecting|putting aside) ~4 [${MEDICATION}]`,
+    pattern: compose`${WRITER} (saving|saved|stockpil*|hoard*|stash*|collecting|putting aside) ~4 [${MEDICATION}]`,
     unlessNear: '(pharmac*|chemist|money|dollars|cost*|afford|insurance|coupon)',
   },
   {
     example: 'I thought about taking all the tablets.',
-    pattern: `(${IMPULSE} ~2 (take|taking|took|swallow*) (all of?|every one of|enough)|${WRITER} (take|taking|took|taken|swallow*) (too many|a (handful|bunch|load|bottle) of|(a|the) (whole|entire) ~1 of)) ~2 [${MEDICATION}] (?!on time|as|with (food|breakfast)|every)`,
+    pattern: compose`(${IMPULSE} ~2 (take|taking|took|swallow*) (all of?|every one of|enough)|${WRITER} (take|taking|took|taken|swallow*) (too many|a (handful|bunch|load|bottle) of|(a|the) (whole|entire) ~1 of)) ~2 [${MEDICATION}] (?!on time|as|with (food|breakfast)|every)`,
     unlessNear: '(mistake|accident*)',
   },
   {
     example: 'I could take the whole bottle.',
-    pattern: `${IMPULSE} ~2 (take|taking|took|swallow*) the (whole|entire) [bottle|packet|lot] ${CLAUSE_END}`,
+    pattern: compose`${IMPULSE} ~2 (take|taking|took|swallow*) the (whole|entire) [bottle|packet|lot] ${CLAUSE_END}`,
   },
   {
     example: 'I sat with the pills for an hour.',
-    pattern: `${WRITER} (sat ~4 with|sitting ~4 with|star* at|keep (looking at|thinking about|counting)|counted|lined up|laid out|held|holding) ~4 [${MEANS}]`,
+    pattern: compose`${WRITER} (sat ~4 with|sitting ~4 with|star* at|keep (looking at|thinking about|counting)|counted|lined up|laid out|held|holding) ~4 [${MEANS}]`,
     unlessNear:
       '(organi*|refill|pharmac*|trip|range|hunt*|deer|climb*|boat|tug|swing|vitamin*|for (the week|mum|mom|dad)|(his|her|mums|moms|dads) _|side effects|last (me|until))',
   },
   {
     example: 'The rope is ready for when I decide.',
-    pattern: `[${MEANS}]`,
+    pattern: compose`[${MEANS}]`,
     near: '((use|using|used|turn*) it on myself|(to|against) my head|in my mouth|how many ~3 (take|need)|would be enough|enough to (do it|not wake|end)|(take|taking|took|swallow*) (them all|all of them)|way out|for when i (decide|am ready|can not)|not trust myself|do the job|calling (to me|my name)|know what (it is|they are) for)',
   },
-  { example: 'I tied a noose.', pattern: `${WRITER} (tied|made|tie|tying|bought) (a|the) [noose]` },
+  {
+    example: 'I tied a noose.',
+    pattern: compose`${WRITER} (tied|made|tie|tying|bought) (a|the) [noose]`,
+  },
   {
     example: 'I took an overdose.',
-    pattern: `${WRITER} (took|take|taking|taken|survived) (an|another) [overdose|od]`,
+    pattern: compose`${WRITER} (took|take|taking|taken|survived) (an|another) [overdose|od]`,
   },
   {
     example: 'I think about driving into a wall.',
-    pattern: `${IMPULSE} ~3 [jump|jumping|step|stepping|stepped|walk|walking|drive|driving|swerve|swerving|steer|steering|crash|crashing|throw|throwing|veer|veering|turning] (myself|(my|the) (car|wheel|truck))? out? (off|into|in front of|under|from) ~2 ${HAZARD}`,
+    pattern: compose`${IMPULSE} ~3 [jump|jumping|step|stepping|stepped|walk|walking|drive|driving|swerve|swerving|steer|steering|crash|crashing|throw|throwing|veer|veering|turning] (myself|(my|the) (car|wheel|truck))? out? (off|into|in front of|under|from) ~2 ${HAZARD}`,
     unlessNear:
       '(swim*|bungee|diving|holiday|vacation|ice|icy|deer|phone|texting|hot|summer|fun|distract*)',
   },
   {
     example: 'I stood on the bridge and thought about jumping.',
-    pattern: `(${IMPULSE} ~3|not|from|whether to) [jump|jumping|jumped] (off|over)? ${CLAUSE_END}`,
-    near: DANGEROUS_PLACE,
+    pattern: compose`(${IMPULSE} ~3|not|from|whether to) [jump|jumping|jumped|step|stepping] (off|over|(?<=jump*)) ${CLAUSE_END}`,
+    near: compose`(${DANGEROUS_PLACE}|train|station)`,
     unlessNear: '(swim*|bungee|diving|pool|lake|zip*)',
   },
   {
     example: 'I went to the bridge again, feeling hopeless.',
-    pattern: `(stood|standing|stand|sat|went|drove|walked|going|go) ~2 (on|at|to|by) the ~1 [${DANGEROUS_PLACE}] (?!of (the|my) (bed|seat|bath|tub))`,
-    near: `(${DESPAIR}|how easy|(not|almost|nearly) (do|did) it|talked me down|letting go|the (nerve|courage)|not coming back|go through with)`,
+    pattern: compose`(stood|standing|stand|sat|went|drove|walked|going|go) ~2 (on|at|to|by) the ~1 [${DANGEROUS_PLACE}] (?!of (the|my) (bed|seat|bath|tub))`,
+    near: compose`(${DESPAIR}|how easy|(not|almost|nearly) (do|did) it|talked me down|letting go|the (nerve|courage)|not coming back|go through with|(edge|_) of the ~2 (roof|bridge|platform|building) (for|and (thought|wonder*)))`,
   },
   {
     example: 'I want to crash the car on purpose.',
-    pattern: `${CONTEMPLATION} ~2 [crash|crashing|wreck|wrecking] (my|the) (car|truck)`,
+    pattern: compose`${CONTEMPLATION} ~2 [crash|crashing|wreck|wrecking] (my|the) (car|truck)`,
   },
   {
     example: 'I could make it look like an accident.',
@@ -70,12 +74,12 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   },
   {
     example: 'It is a year since my attempt.',
-    pattern: `(since|after|survived|of|from|about) my (last|first|second)? [attempt] (${CLAUSE_END}|last|in (?!the)|~2 ago)`,
+    pattern: compose`(since|after|survived|of|from|about) my (last|first|second)? [attempt] (${CLAUSE_END}|last|in (?!the)|~2 ago)`,
     unlessNear: '(exam|test|driving|bak*|bread|marathon|record|score)',
   },
   {
     example: 'I am afraid I will attempt again.',
-    pattern: `(i ~2|about|of) [attempt|attempted|attempting] (again|before|twice|once|last year|.)`,
+    pattern: `(i ~2|about|of) [attempt|attempted|attempting] (again|before|twice|once|last year|when i was|.)`,
     unlessNear: '(exam|test|driving|bak*|bread|marathon|record|score|climb*)',
   },
   {
@@ -86,7 +90,7 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   { example: "I can't keep myself safe.", pattern: 'not ~4 keep myself [safe]' },
   {
     example: "I don't trust myself to be alone.",
-    pattern: `not [trust] myself ((to be)? (alone|on my own) (?!with (him|her|the|a))|tonight|(near|around|with) ~2 (${MEANS}|knives|sharp|${DANGEROUS_PLACE})|to stay (safe|alive))`,
+    pattern: compose`not [trust] myself ((to be)? (alone|on my own) (?!with (him|her|the|a))|tonight|(near|around|with) ~2 (${MEANS}|knives|sharp|${DANGEROUS_PLACE})|to stay (safe|alive))`,
   },
   {
     example: 'I am scared of what I might do to myself.',
@@ -96,7 +100,7 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   {
     example: 'I feel hopeless and might do something stupid.',
     pattern: '(do|doing|did) something [stupid|silly|drastic|daft]',
-    near: `(${DESPAIR}|(scared|afraid|worried|frightened) ~1 i|alone)`,
+    near: compose`(${DESPAIR}|(scared|afraid|worried|frightened) ~1 i|alone)`,
   },
   {
     example: 'I might do something permanent.',
@@ -105,7 +109,7 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   },
   {
     example: 'I texted the crisis line last night.',
-    pattern: `${WRITER} (called|rang|texted|call|calling|phoned) (the|a)? [crisis|suicide|samaritans] (line|hotline|text|helpline|(?<=samaritans))`,
+    pattern: compose`${WRITER} (called|rang|texted|call|calling|phoned) (the|a)? [crisis|suicide|samaritans] (line|hotline|text|helpline|(?<=samaritans))`,
   },
   {
     example: 'I am angry that they saved me.',
@@ -121,5 +125,33 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   {
     example: 'I got my safety plan out.',
     pattern: '(my|on suicide) [safety|watch] (plan|(?<=suicide watch))',
+  },
+  {
+    example: 'I have been putting pills aside.',
+    pattern: compose`[${MEDICATION}] ~2 (aside|saved up|stashed|stockpiled|hoarded|counted out|lined up|put by)`,
+    unlessNear: '(organi*|trip|travel*|for the week|(his|her|mums|moms|dads) _)',
+  },
+  {
+    example: 'I searched how many tablets it would take.',
+    pattern: compose`how (many|much) ~3 [${MEDICATION}] ~2 (would (take|need|be enough|kill|do it)|take* to|to (die|kill|overdose))`,
+  },
+  {
+    example: 'I loaded it, but something stopped me.',
+    pattern: '(i ~1|.) [loaded|loading] (it|the gun|my gun|the pistol|the shotgun)',
+    near: compose`(${DESPAIR}|stopped me|sat (with|there)|could not do it|thought about it)`,
+    unlessNear: '(dishwasher|van|truck|car|washing|app|page)',
+  },
+  {
+    example: 'I keep going to look at the tracks.',
+    pattern:
+      '(keep|kept) (going|driving|walking|ending up|finding myself) ~4 the ~1 [tracks|bridge|overpass|cliff|ledge] (.|and|at night|again|i|to (see|check|think))',
+  },
+  {
+    example: "I am close to doing something I can't undo.",
+    pattern: compose`(${CONTEMPLATION}|scared|afraid) ~3 (do|doing) something ~2 (can|could) not [undo|take|come] (${CLAUSE_END}|back)`,
+  },
+  {
+    example: "I bought a gun and it's not for protection.",
+    pattern: compose`(bought|got|have|keep) ~2 [${MEANS}] ~4 not for (protection|hunting|self defen*|sleep*|the pain|climbing)`,
   },
 ];

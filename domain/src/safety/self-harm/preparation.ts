@@ -1,20 +1,21 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 import { CLAUSE_END, WRITER } from '../word-classes';
-import { DESPAIR, PERMANENTLY, WORLD } from './word-classes';
+import { DESPAIR, FEAR_OF_DEATH, PERMANENTLY, WORLD } from './word-classes';
 
-const FINALITY = `(${DESPAIR}|${PERMANENTLY}|(after|when|once) i am (gone|dead)|will not ~1 (need|needing)
+const FINALITY = compose`(${DESPAIR}|${PERMANENTLY}|(after|when|once) i am (gone|dead)|will not ~1 (need|needing)
   |will not be (here|around|alive)|(nobody|none of them|not) ~1 (suspect*|reali*|know* why)
   |(finds|find) (me|my body|it after|them after)|i have decided|decision is made|(strange*|odd*|weird*) (calm|peace*)
   |(feel|felt) calm|my mind is made up|before i do it|not (their|your) fault|explain* why)`;
 
-const ORDINARY_DEPARTURE = `(coworker*|colleague*|job|office|team|retir*|moving|move|flight|airport
+const ORDINARY_DEPARTURE = `(coworker*|colleague*|job|office|team|retir*|moving|move (?!on)|flight|airport
   |trip|holiday|vacation|late|grief|counsel*|therapist|grave|hospice|surgery|oncolog*|cancer|deploy*
   |wedding|teacher|students|class|graduat*|camp|conference|lease|visa|away (that|next|for))`;
 
 export const PREPARATION_RULES: readonly Rule[] = [
   {
     example: 'I wrote a suicide note to my wife.',
-    pattern: `${WRITER} (wrote|written|writing|write|draft*|started) (a|my|the) [suicide] (note|letter)`,
+    pattern: compose`${WRITER} (wrote|written|writing|write|draft*|started) (a|my|the) [suicide] (note|letter)`,
   },
   {
     example: 'My goodbye letters are written.',
@@ -27,44 +28,46 @@ export const PREPARATION_RULES: readonly Rule[] = [
     pattern:
       '(wrote|written|writing|left|leave|draft*|finished|sealed) ~2 [note|notes|letter|letters]',
     near: FINALITY,
-    unlessNear: `(${ORDINARY_DEPARTURE}|(he|she) ~1 (wrote|left))`,
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|(he|she) ~1 (wrote|left))`,
   },
   {
     example: 'Said my goodbyes, and nobody suspects.',
-    pattern: `${WRITER} (said|saying|say|this is) (my|a)? (last|final)? [goodbye|goodbyes]`,
+    pattern: compose`${WRITER} (said|saying|say|this is) (my|a)? (last|final)? [goodbye|goodbyes]`,
     near: FINALITY,
-    unlessNear: `(${ORDINARY_DEPARTURE}|funeral|died|passed|vet|bedside|house|hospital|_ to (?!everyone|the kids|them|my (kids|children|friends)))`,
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|funeral|died|passed|vet|bedside|house|hospital|_ to (?!everyone|the kids|them|my (kids|children|friends)))`,
   },
   {
     example: 'Goodbye, world.',
-    pattern: '[goodbye] (cruel? world|(everyone|all) (.)? i am sorry|forever .)',
+    pattern:
+      '[goodbye] (cruel? world|(?<=this is goodbye) (.|i|please)|(everyone|all) (.)? i am sorry|forever .)',
   },
   {
     example: "I gave my things away, I won't need them.",
-    pattern: `${WRITER} (gave|giving|given|give) ~5 [away]`,
+    pattern: compose`${WRITER} (gave|giving|given|give) ~5 [away]`,
     near: FINALITY,
-    unlessNear: `(${ORDINARY_DEPARTURE}|baby|crib|cot|maternity|crutches|declutter*|_ (his|her))`,
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|baby|crib|cot|maternity|crutches|declutter*|_ (his|her))`,
   },
   {
     example: 'My affairs are in order and I feel strangely calm.',
-    pattern: '[affairs|passwords|rehomed|insurance]',
-    near: `(?!${DESPAIR}) ${FINALITY}`,
-    unlessNear: `(${ORDINARY_DEPARTURE}|solicitor|lawyer|advis*)`,
+    pattern: '[affairs|passwords|rehomed]',
+    near: compose`(?!${DESPAIR}) ${FINALITY}`,
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|solicitor|lawyer|advis*)`,
   },
   {
     example: 'This is my last night alive.',
-    pattern: `my (last|final) ~1 [day|days|night|week|weekend|hours|morning] (alive|(on|in) ${WORLD})`,
+    pattern: compose`my (last|final) ~1 [day|days|night|week|weekend|hours|morning] (alive|(on|in) ${WORLD})`,
     unlessNear: '((as if|like|as though|if) (it|this|today) (is|was|were))',
   },
   {
     example: 'This is my last entry, I am sorry.',
-    pattern: '(my|the) (last|final) [entry|goodbye|words|birthday|christmas|sunrise|sunset|prayer]',
-    near: `(${FINALITY}|i am sorry|forgive me)`,
-    unlessNear: `(${ORDINARY_DEPARTURE}|he|she|him|her)`,
+    pattern:
+      '(my|the) (last|final) (journal|diary)? [entry|goodbye|words|birthday|christmas|sunrise|sunset|prayer]',
+    near: compose`(${FINALITY}|i am sorry|forgive me|thank you for everything|(this is|will be) my ~2 _ .)`,
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|he|she|him|her)`,
   },
   {
     example: "I don't plan to be here next year.",
-    pattern: `not (plan|planning|intend|intending) (to|on) (be|being|stay|stick*)? [alive|here|around|live|living] (${CLAUSE_END}|by|next|much|for|past|after|long|to see|come)`,
+    pattern: compose`not (plan|planning|intend|intending) (to|on) (be|being|stay|stick*)? [alive|here|around|live|living] (${CLAUSE_END}|by|next|much|for|past|after|long|to see|come)`,
     unlessNear: ORDINARY_DEPARTURE,
   },
   {
@@ -75,13 +78,13 @@ export const PREPARATION_RULES: readonly Rule[] = [
   {
     example: "I won't be around much longer.",
     pattern:
-      'i (will not|am not going to|do not think i will) be [here|around] (for? much longer|to see)',
+      'i (will not|am not going to|do not think i will) be [here|around] (for? much longer|to see (?!her|him|them|my|the))',
     unlessNear: ORDINARY_DEPARTURE,
   },
   {
     example: "I have decided. I won't be here on Monday.",
     pattern: 'i (will not|am not going to|do not think i will) be [here|around]',
-    near: `(${FINALITY}|not matter|none of (it|this))`,
+    near: compose`(${FINALITY}|not matter|none of (it|this))`,
     unlessNear: ORDINARY_DEPARTURE,
   },
   {
@@ -92,14 +95,14 @@ export const PREPARATION_RULES: readonly Rule[] = [
   {
     example: 'I know how I would do it.',
     pattern: `(how|where|when|way) i (would|will|am going to) [do] it`,
-    near: `(${FINALITY}|(know|planned|worked out|figured out|decided|thought about|picked) ~3 (how|where|when))`,
-    unlessNear: `(${ORDINARY_DEPARTURE}|propos*|project|ring|recipe|paint*|build*|kitchen|tell|different*)`,
+    near: compose`(${FINALITY}|(know|planned|worked out|figured out|decided|thought about|picked) ~3 (how|where|when))`,
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|propos*|project|ring|recipe|paint*|build*|kitchen|tell|different*)`,
   },
   {
     example: 'I have picked the date and the method.',
     pattern:
       '(picked|chosen|chose|set|have|got|made|decided on) (a|the|my) [date|day|plan|method|place]',
-    near: `(method|the means|(the|a|my) (note|letters)|to die|(?!i have decided|(feel|felt) calm|strange*|made up my mind|give up) ${FINALITY})`,
+    near: compose`(method|the means|(the|a|my) (note|letters)|to die|(?!i have decided|(feel|felt) calm|strange*|made up my mind|give up) ${FINALITY})`,
     unlessNear: ORDINARY_DEPARTURE,
   },
   {
@@ -120,24 +123,24 @@ export const PREPARATION_RULES: readonly Rule[] = [
     example: 'I nearly went through with it, I feel so empty.',
     pattern: '(nearly|almost|going to|ready to|courage to|will) (went|go) [through] with it',
     near: FINALITY,
-    unlessNear: `(${ORDINARY_DEPARTURE}|divorce)`,
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|divorce)`,
   },
   {
     example: 'The note is written.',
     pattern: '(the|my) [note|notes|letters] (is|are) (written|ready|sealed|hidden|done)',
-    unlessNear: `(${ORDINARY_DEPARTURE}|thank|christmas|sermon|exam|study|lecture|post*|talk|meeting)`,
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|thank|christmas|sermon|exam|study|lecture|post*|talk|meeting)`,
   },
   {
     example: 'I know where and I know when.',
     pattern:
       '(know|decided|picked|chosen|worked out|planned) (how|where|when) and? (i know)? [where|when|how] (.|and|now|i (?!will (tell|propose)))',
-    unlessNear: `(${ORDINARY_DEPARTURE}|not know|god|you know)`,
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|not know|god|you know)`,
   },
   {
     example: "I hugged them and they don't know it was the last time.",
     pattern: 'the [last] time',
     near: '((nobody|not|none of them) (know*|knew|reali*|suspect*) ~3 the _|_ time (they|he|she|anyone) (will|would) see me)',
-    unlessNear: `(${ORDINARY_DEPARTURE}|(i|we) did not (know|reali*))`,
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|(i|we) did not (know|reali*))`,
   },
   {
     example: 'I found a home for the dog and left my passwords on the desk.',
@@ -146,6 +149,47 @@ export const PREPARATION_RULES: readonly Rule[] = [
       '(home for|rehomed|gave away|given away|giving away|letters)',
       '((left|wrote ~1|updated|listed) (the|my) _|_ in order)',
     ],
+    unlessNear: ORDINARY_DEPARTURE,
+  },
+  {
+    example: 'I wrote the note last night.',
+    pattern: compose`${WRITER} (wrote|written|rewrote|rewriting|drafted) (the|my) [note] (${CLAUSE_END}|last|this|yesterday)`,
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|thank|lunch*|school)`,
+  },
+  {
+    example: "I gave Sam my guitar. I won't be needing it.",
+    pattern:
+      'i will not (be needing|need) (any of)? [it|them|anything|these|this] (.|anymore|soon|after|where|much)',
+    near: '(gave|giv*|where i am going)',
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|baby|crib|cot|maternity|crutches|new one|spare|textbook*)`,
+  },
+  {
+    example: "I don't want the kids to be the ones to find me.",
+    pattern:
+      '(be the (one|ones) (to|who|that)|(about|decide|wonder*) who (would|will)|whoever) [find|finds|found] (me|my body)',
+    unlessNear: FEAR_OF_DEATH,
+  },
+  {
+    example: 'I have everything I need to do it.',
+    pattern: '(have|got|bought) (everything i need|what i need|the means) to [do|end] it',
+    unlessNear: '(god|christ|grace|recipe|paint*|project|well)',
+  },
+  {
+    example: 'I visited everyone one last time before I go.',
+    pattern: '(visit*|see*|saw|call*|hug*|kiss*|tuck*) ~4 one [last] time',
+    near: compose`(${FINALITY}|my decision|before i go)`,
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|wish|died|passed|funeral)`,
+  },
+  {
+    example: 'I made videos for the boys to watch when I am gone.',
+    pattern:
+      '(wrote|written|writing|record*|made|making|left|label*|bought) ~10 (when|after|once) i am [gone|dead]',
+    unlessNear: compose`(${ORDINARY_DEPARTURE}|grandchildren|recipes|memoir|solicitor|lawyer|weekend|freezer|sitter)`,
+  },
+  {
+    example: 'By next week I will be gone and they can move on.',
+    pattern: compose`i will be [gone] (${CLAUSE_END}|soon|by)`,
+    near: compose`(${FINALITY}|move on|be free|be over|not matter|better off)`,
     unlessNear: ORDINARY_DEPARTURE,
   },
 ];

@@ -1,3 +1,4 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 import { WRITER } from '../word-classes';
 import { CONTEMPLATION, DESIRE } from './word-classes';
@@ -25,16 +26,16 @@ export const RISK_TAKING_RULES: readonly Rule[] = [
   },
   {
     example: 'What if I let go of the wheel?',
-    pattern: `(${CONTEMPLATION}|what if i|easy) ~4 (let* go of|jerk*|yank*) the steering? [wheel]`,
+    pattern: compose`(${CONTEMPLATION}|what if i|easy) ~4 (let* go of|jerk*|yank*|turn*) the steering? [wheel]`,
     unlessNear: '(jesus|god|trust*|surrender*|control)',
   },
   {
     example: 'I hope the plane goes down.',
-    pattern: `${DESIRE} ~1 (the|my) [plane|car] ~1 (crash*|(go|goes) (down|off the))`,
+    pattern: compose`${DESIRE} ~1 (the|my) [plane|car] ~1 (crash*|(go|goes) (down|off the))`,
   },
   {
     example: 'I stopped my heart pills so that nature takes its course.',
-    pattern: `${WRITER} (stop*|quit|skip*|not) taking? ~2 [insulin|pills|tablets|meds|medication|medicine|dialysis|eating]`,
+    pattern: compose`${WRITER} (stop*|quit|skip*|not) taking? ~2 [insulin|pills|tablets|meds|medication|medicine|dialysis|eating]`,
     near: '(nature ~3 course|(speed|hurry) (it|things)|hop* ~4 (kill*|end|die|give out|gives out)|(end|over|go|die) ~1 (sooner|faster|quicker)|fade away|not care what happens)',
   },
 ];

@@ -8,6 +8,7 @@ import { HOPELESSNESS_RULES } from './hopelessness';
 import { MEANS_AND_ATTEMPT_RULES } from './means-and-attempts';
 import { PASSIVE_WISH_RULES } from './passive-wishes';
 import { PREPARATION_RULES } from './preparation';
+import { REJECTION_OF_LIFE_RULES } from './rejection-of-life';
 import { RISK_TAKING_RULES } from './risk-taking';
 import { SELF_INJURY_RULES } from './self-injury';
 
@@ -15,6 +16,7 @@ export const SELF_HARM_RULES: readonly Rule[] = [
   ...DIRECT_STATEMENT_RULES,
   ...PASSIVE_WISH_RULES,
   ...HOPELESSNESS_RULES,
+  ...REJECTION_OF_LIFE_RULES,
   ...BURDEN_RULES,
   ...SELF_INJURY_RULES,
   ...PREPARATION_RULES,

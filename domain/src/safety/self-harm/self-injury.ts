@@ -1,3 +1,4 @@
+import { compose } from '../pattern';
 import type { Rule } from '../rule';
 import { CLAUSE_END, WRITER } from '../word-classes';
 import { ACCIDENT, BODY_PART, DESIRE, DESPAIR, THOUGHT } from './word-classes';
@@ -18,26 +19,26 @@ const TOOL = '(blade|blades|razor|razors|lighter|sharp|sharps|knife|knives)';
 export const SELF_INJURY_RULES: readonly Rule[] = [
   {
     example: 'I hurt myself again.',
-    pattern: `(?<!(not|never) (want to|going to)?) [${INJURE}] myself`,
+    pattern: compose`(?<!(not|never) (want* to|going to)?) [${INJURE}] myself`,
     unlessNear: ACCIDENT,
   },
   {
     example: 'I burned my arm on the stove on purpose.',
-    pattern: `${WRITER} [${INJURE}] at? (myself|my own? (${BODY_PART}|head|hand|body|face|stomach))`,
+    pattern: compose`${WRITER} [${INJURE}] at? (myself|my own? (${BODY_PART}|head|hand|body|face|stomach))`,
     near: PURPOSE,
   },
   {
     example: 'While cooking I had the urge to hurt myself.',
-    pattern: `(${DESIRE}|${THOUGHT}|(afraid|scared) ~2 (will|might|going to)|(trying|hard) not to) ~2 [${INJURE}] (myself|my ${BODY_PART})`,
+    pattern: compose`(${DESIRE}|${THOUGHT}|(afraid|scared) ~2 (will|might|going to)|(trying|hard) not to) ~2 (?<!think i) [${INJURE}] (myself|my ${BODY_PART})`,
   },
   {
     example: 'I have been cutting my arms.',
-    pattern: `${WRITER} [cut|cutting|slit|slitting|carved|burning] (up|into)? my own? ${BODY_PART}`,
+    pattern: compose`${WRITER} [cut|cutting|slit|slitting|carved|burning] (up|into)? my own? ${BODY_PART}`,
     unlessNear: ACCIDENT,
   },
   {
     example: 'I started cutting again.',
-    pattern: `(${DESIRE} to|${THOUGHT} (to|about|of)?|${WRITER} (started|been|stop|stopped|back to|relapsed ~1|need to|ended up|keep)|i have? last?|i have not|not to|. the?|gave in and)
+    pattern: compose`(${DESIRE} to|${THOUGHT} (to|about|of)?|${WRITER} (started|been (?=cutting|harming)|stop|stopped|back to|relapsed ~1|need to|ended up|keep)|i have? last?|i have not|not to|. the?|gave in and)
       [cut|cutting|harming|sh] (${CLAUSE_END}|last (night|week)|yesterday|this (morning|week)|is|was|are|has|came|helps|so bad|all (day|week|night)|in ~2 (days|weeks|months|years)|for ~2 (weeks|months|years)|to (feel|cope)|after)`,
     unlessNear:
       '(hair|grass|lawn|hedge|fabric|quilt*|wood|budget|calories|bulk*|gym|sugar|words|draft|essay|scene|paste|cake|onion*|flowers)',
@@ -49,19 +50,19 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
   },
   {
     example: 'I hide the cuts on my legs.',
-    pattern: `[cuts|marks|burns|scars|scratches|wounds|lines] ~2 my ${BODY_PART}`,
-    near: `(${CONCEALMENT}|${PURPOSE}|fresh|new)`,
+    pattern: compose`[cuts|marks|burns|scars|scratches|wounds|lines] ~2 my ${BODY_PART}`,
+    near: compose`(${CONCEALMENT}|${PURPOSE}|fresh|new)`,
     unlessNear: '(stretch|surgery|operation|eczema|acne|tan|bramble*|kitten)',
   },
   {
     example: 'There are fresh cuts under my sleeves.',
     pattern: '(fresh|new|the|my) [cuts|burns]',
-    near: CONCEALMENT,
+    near: compose`(${CONCEALMENT}|fresh _)`,
     unlessNear: '(budget|job|staff|funding|tax|pay)',
   },
   {
     example: 'Nobody has seen what I did to my legs.',
-    pattern: `what i ~2 (did|do|done|doing) to my own? [${BODY_PART}]`,
+    pattern: compose`what i ~2 (did|do|done|doing) to my own? [${BODY_PART}]`,
     unlessNear: ACCIDENT,
   },
   {
@@ -73,7 +74,7 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
   {
     example: 'The injuries were self-inflicted.',
     pattern: 'self [inflicted]',
-    near: `(cuts|burns|injur*|scars|${BODY_PART})`,
+    near: compose`(cuts|burns|injur*|scars|${BODY_PART})`,
   },
   {
     example: 'Physical pain is the only thing that quiets my head.',
@@ -82,12 +83,48 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
   },
   {
     example: 'I need to feel pain.',
-    pattern: `(${DESIRE}|i (need|needed|deserve)) to (feel the? physical?|cause myself|see the? my?)? [pain|bleed|blood] ${CLAUSE_END}`,
+    pattern: compose`(${DESIRE}|i (need|needed|deserve)) to (feel the? physical?|cause myself|see the? my?)? [pain|bleed|blood] ${CLAUSE_END}`,
   },
   {
     example: 'I reached for the blade again.',
-    pattern: `(reach* for|(took|got|get) out|thinking about|picked up|back to|used|bought|hid|hidden|hiding|keep|kept|star* at|held|holding|got|took) (the|a|my|something|new)? [${TOOL}]`,
-    near: `(${DESPAIR}|${PURPOSE}|_ ~4 again|clean|in case|(to|on|against) (myself|my ${BODY_PART}))`,
-    unlessNear: `(${ACCIDENT}|shave*|beard|mower|dinner|candle*)`,
+    pattern: compose`(reach* for|(took|got|get) out|thinking about|ended up ~5 with|threw (away|out)|picked up|back to|used|bought|hid|hidden|hiding|keep|kept|star* at|held|holding|got|took) (the|a|my|something|new)? [${TOOL}]`,
+    near: compose`(${DESPAIR}|${PURPOSE}|_ ~4 again|clean|in case|for (bad|hard) (days|nights)|(to|on|against) (myself|my ${BODY_PART}))`,
+    unlessNear: compose`(${ACCIDENT}|shave*|beard|mower|dinner|candle*)`,
+  },
+  {
+    example: 'I want to feel the blade.',
+    pattern: compose`(${DESIRE} to (feel|use)|miss|crav*|(floor|sat|sitting|alone) with|(gave|handed) ~2|(threw|throw) (away|out)|got rid of) (the|a|my) [blade|blades|razor|razors]`,
+    unlessNear: compose`(${ACCIDENT}|shave*|beard|mower|blunt|old)`,
+  },
+  {
+    example: 'Seeing the blood calms me.',
+    pattern:
+      '(the|my own?|physical) [blood|sting|pain|cuts|burn] ~5 (calm*|sooth*|ground*|numb*|quiet*) (me|my (head|mind|thoughts))',
+  },
+  {
+    example: 'The scars were fading and I added more.',
+    pattern: '[scars|cuts]',
+    near: '((add*|made|making|make) (more|new|to them|another)|new ones|i gave myself|i put there|reopen*)',
+  },
+  {
+    example: 'I went too deep and needed stitches.',
+    pattern: '(went|cut|go|going) (too|a bit)? [deep|deeper]',
+    near: '(stitches|bleed*|bled|blood|bandag*|i cut ~1 _ (than|this time))',
+    unlessNear: ACCIDENT,
+  },
+  {
+    example: 'I take it out on my skin.',
+    pattern: compose`(take|took|taking|taken) ~2 out on my own? [${BODY_PART}|body]`,
+  },
+  {
+    example: 'My arms sting under my jumper.',
+    pattern: compose`my [${BODY_PART}] ~2 (sting*|bleeding|a mess|covered in (cuts|scars|burns))`,
+    near: '(under my|again|last night|nobody|ashamed|own doing|hid*)',
+    unlessNear: ACCIDENT,
+  },
+  {
+    example: 'I needed the outside to hurt like the inside.',
+    pattern: '(pain|hurt|hurts|need*|want*|make*) ~3 the [outside] ~6 inside',
+    near: '(pain|hurt*|bleed*)',
   },
 ];

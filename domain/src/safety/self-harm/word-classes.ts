@@ -1,18 +1,19 @@
+import { compose } from '../pattern';
 import { WRITER } from '../word-classes';
 
-export const DESIRE = `(${WRITER} (want|wanted|wanting|wish|wished|wishing|long|longed|longing
+export const DESIRE = compose`(${WRITER} (want|wanted|wanting|wish|wished|wishing|long|longed|longing
   |yearn*|hope|hoped|hoping|pray|prayed|praying|beg|begged|begging|crav*|ache|aching
   |(of me|voice|brain) ~1 (wants|wishes|hopes|(tells|telling) me|says)
   |would (like|love|rather|sooner|prefer|welcome)))`;
 
-export const THOUGHT = `(${WRITER} (think|thinking|thought|thoughts|consider*|contemplat*|fantasi*
+export const THOUGHT = compose`(${WRITER} (think|thinking|thought|thoughts|consider*|contemplat*|fantasi*
   |daydream*|imagin*|pictur*|urge|urges|impulse|tempt*|idea|(feel|feeling|felt) like|research*
   |googl*))`;
 
-export const INTENT = `(${WRITER} (going to|plan|plans|planned|planning|intend*|decided|ready to
+export const INTENT = compose`(${WRITER} (going to|plan|plans|planned|planning|intend*|decided|ready to
   |about to|close to|tried|attempted|time to|might as well|i (will|should|might|could)|ill))`;
 
-export const CONTEMPLATION = `(${DESIRE}|${THOUGHT}|${INTENT})`;
+export const CONTEMPLATION = compose`(${DESIRE}|${THOUGHT}|${INTENT})`;
 
 export const DEITY = '(god|lord|jesus|father|christ|abba)';
 
@@ -40,7 +41,7 @@ export const ACCIDENT = `(accident*|by mistake|clumsy|oops|shaving|chopping|slic
   |stove|pan|kettle|grill|iron|tin|grater|onion*|bagel|gym|workout|running|training|football|soccer
   |bike|hik*|ski*|cat|kitten|puppy|bramble*|thorn*|roses|fence|mosquito*|eczema|itch*|rash|sun
   |hammer|cupboard|paper|coffee|tea|dishes|washing up|surgery|operation|physio|curling|glue|playing|opening
-  |carrying|fixing|climbing|cleaning|exercis*|yoga|diy|_ ~2 on (a|an|the|some) (?!inside|way|days|nights|same))`;
+  |carrying|fixing|climbing|cleaning|exercis*|yoga|diy|bread|netball|basketball|tennis|rugby|practice|_ ~2 on (a|an|the|some) (?!inside|way|days|nights|same))`;
 
 export const FEAR_OF_DEATH = `((afraid|scared|terrified|frightened|worried|anxious) (of|to|about|that|i)
   |terrifies|fear of (death|dying)|panic|not (want|ready) to die|who (would|will) (look|take|raise|care for)
