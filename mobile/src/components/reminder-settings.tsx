@@ -1,0 +1,77 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Clock from 'lucide-react-native/icons/clock';
+import Settings from 'lucide-react-native/icons/settings';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useAccount } from '../state/account-context';
+import { useDependencies } from '../state/dependencies-context';
+import { reportPushDevice, updateSettings } from '../state/settings';
+import { useDevicePreferences, useSettings } from '../state/use-settings';
+import { useSystemSetting } from '../state/use-system-setting';
+import { LinkRow } from '../ui/link-row';
+import { ListGroup } from '../ui/list-group';
+import { ListRow } from '../ui/list-row';
+import { SwitchRow } from '../ui/switch-row';
+
+const DENIED_MESSAGE = 'Notifications are turned off';
+
+export function ReminderSettings(): ReactElement {
+  const account = useAccount();
+  const { accessibility, externalLinks, notificationScheduler, pickers } = useDependencies();
+  const { reminderEnabled, reminderTime } = useSettings();
+  const { pushDevice } = useDevicePreferences();
+  const [permission, setPermission] = useSystemSetting(() => notificationScheduler.getPermission());
+  const isAwaitingPermission = useRef(false);
+  const isDenied = permission === 'denied';
+  // pushDevice holds the last known permission, so the switch is right on the first frame.
+  const isReminderOn = reminderEnabled && pushDevice?.enabled === true;
+
+  useEffect(() => {
+    if (permission !== 'granted' || !isAwaitingPermission.current) return;
+    isAwaitingPermission.current = false;
+    updateSettings(account, { reminderEnabled: true });
+  }, [account, permission]);
+
+  async function enableReminder(): Promise<void> {
+    const status = await notificationScheduler.requestPermission();
+    setPermission(status);
+    reportPushDevice(account, status === 'granted');
+    if (status === 'granted') updateSettings(account, { reminderEnabled: true });
+    else accessibility.announceMessage(DENIED_MESSAGE);
+  }
+
+  function toggleReminder(isEnabled: boolean): void {
+    if (isEnabled) void enableReminder();
+    else updateSettings(account, { reminderEnabled: false });
+  }
+
+  function openSystemSettings(): void {
+    isAwaitingPermission.current = true;
+    void externalLinks.openSystemSettings();
+  }
+
+  return (
+    <ListGroup title="Reminder">
+      <SwitchRow
+        icon={isDenied ? BellOff : Bell}
+        label="Daily reminder"
+        description={isDenied ? DENIED_MESSAGE : undefined}
+        value={isReminderOn}
+        isDisabled={isDenied}
+        onChange={toggleReminder}
+      />
+      {isDenied && (
+        <LinkRow icon={Settings} label="Enable in Settings" onPress={openSystemSettings} />
+      )}
+      {isReminderOn && (
+        <ListRow icon={Clock} label="Time">
+          <pickers.TimePicker
+            accessibilityLabel="Reminder time"
+            value={reminderTime}
+            onChange={(time) => updateSettings(account, { reminderTime: time })}
+          />
+        </ListRow>
+      )}
+    </ListGroup>
+  );
+}
