@@ -1,0 +1,91 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Lock from 'lucide-react-native/icons/lock';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../state/use-announcement';
+import { AppText } from '../ui/app-text';
+import { BottomSheet } from '../ui/bottom-sheet';
+import { Button } from '../ui/button';
+import { useTheme } from '../ui/theme';
+import { spacing } from '../ui/tokens';
+import { useLargeText } from '../ui/use-large-text';
+
+const TITLE = 'Would you like AI to help?';
+
+interface DisclosureProps {
+  icon: LucideIcon;
+  title: string;
+  description: string;
+}
+
+function Disclosure({ icon: Icon, title, description }: DisclosureProps): ReactElement {
+  const { colors } = useTheme();
+  const isLargeText = useLargeText();
+  return (
+    <View accessible style={styles.row}>
+      {!isLargeText && <Icon size={20} strokeWidth={1.8} color={colors.primary} />}
+      <View style={styles.rowItem}>
+        <AppText variant="smallLabel">{title}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {description}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+interface AiConsentSheetProps {
+  /** True when granting also sends the entry that was just saved. */
+  includesSavedEntry?: boolean;
+  onAnswer: (answer: 'granted' | 'declined') => void;
+}
+
+/** A BottomSheet: its parent must set aria-hidden on the content that it covers. */
+export function AiConsentSheet({
+  includesSavedEntry = false,
+  onAnswer,
+}: AiConsentSheetProps): ReactElement {
+  const isLargeText = useLargeText();
+  useAnnouncement(TITLE);
+  const sentEntries = includesSavedEntry ? 'this check-in and future ones' : 'future check-ins';
+  const buttonStyle = [styles.button, !isLargeText && styles.rowItem];
+  return (
+    <BottomSheet label={TITLE}>
+      <AppText role="heading" variant="title">
+        {TITLE}
+      </AppText>
+      <AppText>
+        Anthropic’s Claude can choose verses for what you wrote, and write stories, studies and
+        prayers.
+      </AppText>
+      <Disclosure
+        icon={Send}
+        title="Sent to Anthropic"
+        description={`The mood, feelings and full text of ${sentEntries}, and the verses you are given or explore.`}
+      />
+      <Disclosure
+        icon={Lock}
+        title="Never sent"
+        description="Your account details, entry dates, verse notes, or earlier and imported entries."
+      />
+      <Disclosure
+        icon={BookOpen}
+        title="Verses either way"
+        description="Without AI, the app matches verses itself. You can change this in Settings."
+      />
+      <View style={[styles.buttons, !isLargeText && styles.row]}>
+        <Button label="Don’t use AI" onPress={() => onAnswer('declined')} style={buttonStyle} />
+        <Button label="Use AI" onPress={() => onAnswer('granted')} style={buttonStyle} />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  rowItem: { flex: 1 },
+  buttons: { gap: spacing.md, marginTop: spacing.sm },
+  button: { paddingHorizontal: spacing.sm },
+});

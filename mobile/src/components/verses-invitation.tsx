@@ -1,0 +1,38 @@
+import { hasTextOrTags, type Entry } from '@faith-journal/domain/entries/entry';
+import type { ReactElement } from 'react';
+import { useAccount } from '../state/account-context';
+import { findEntryVerses } from '../state/entry-actions';
+import { useEntryStatus } from '../state/use-entries';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { useAppNavigation } from './use-app-navigation';
+
+/** The next step for an entry that has no verses. */
+export function VersesInvitation({ entry }: { entry: Entry }): ReactElement {
+  const account = useAccount();
+  const navigation = useAppNavigation();
+  const { hasDraft } = useEntryStatus(entry);
+
+  // While a draft exists, only the editor may change the entry.
+  if (hasTextOrTags(entry) && !hasDraft) {
+    return (
+      <EmptyState sceneKey="lighthouse" title="This entry has no verses yet">
+        <Button isCompact label="Find verses" onPress={() => findEntryVerses(account, entry.id)} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      sceneKey="lighthouse"
+      title="Checking in is enough"
+      message="If you would like verses, add a feeling or a few words."
+    >
+      <Button
+        isCompact
+        variant="soft"
+        label={hasDraft ? 'Continue writing' : 'Add a few words'}
+        onPress={() => navigation.navigate('CheckIn', { entryId: entry.id })}
+      />
+    </EmptyState>
+  );
+}
