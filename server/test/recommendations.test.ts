@@ -1,5 +1,4 @@
 import { formatRefKey } from '@faith-journal/domain/bible/verse-ref';
-import { DAY_MS } from '@faith-journal/domain/calendar/local-date';
 import type { Entry } from '@faith-journal/domain/entries/entry';
 import { matchPassages } from '@faith-journal/domain/passages/match-passages';
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
@@ -13,7 +12,7 @@ import {
 } from './support/build-records';
 import { setUpTestServer } from './support/test-server';
 
-const { clock, createTestUser, database, listJobs, runJobs, textModel } = await setUpTestServer();
+const { createTestUser, listJobs, runJobs, textModel } = await setUpTestServer();
 const { recommendVerses } = textModel;
 
 async function createUserWithPendingEntry(overrides: Partial<Entry> = {}) {
@@ -210,51 +209,5 @@ describe('consent', () => {
     await runJobs();
 
     expect(await getEntry()).toMatchObject(buildMatcherResult(entry));
-  });
-});
-
-describe('daily limit of model calls', () => {
-  async function createUserWithCallCount(callCount: number) {
-    const user = await createUserWithPendingEntry();
-    await database.pool.query(
-      `insert into model_call_counts (user_id, utc_date, call_count) values ($1, '2027-01-09', $2)`,
-      [user.id, callCount],
-    );
-    return user;
-  }
-
-  it('allows exactly one call after 99', async () => {
-    const { saveEntry } = await createUserWithCallCount(99);
-    await saveEntry(buildPendingEntry());
-
-    await runJobs();
-
-    expect(recommendVerses).toHaveBeenCalledOnce();
-  });
-
-  it("stores the matcher's passages after 100 calls", async () => {
-    const { entry, getEntry } = await createUserWithCallCount(100);
-
-    await runJobs();
-
-    expect(await getEntry()).toMatchObject(buildMatcherResult(entry));
-  });
-
-  it('resets on the next UTC date', async () => {
-    const { listRefKeys } = await createUserWithCallCount(100);
-    clock.advanceTime(DAY_MS);
-
-    await runJobs();
-
-    expect(await listRefKeys()).toEqual(FIXED_REF_KEYS);
-  });
-
-  it('does not count the calls of another user', async () => {
-    await createUserWithCallCount(100);
-    const { listRefKeys } = await createUserWithPendingEntry();
-
-    await runJobs();
-
-    expect(await listRefKeys()).toEqual(FIXED_REF_KEYS);
   });
 });

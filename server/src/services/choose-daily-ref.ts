@@ -1,8 +1,7 @@
 import type { VerseRef } from '@faith-journal/domain/bible/verse-ref';
 import type { LocalDate } from '@faith-journal/domain/calendar/local-date';
-import type { Entry, Reflection } from '@faith-journal/domain/entries/entry';
-import { chooseDailyPassage } from '@faith-journal/domain/passages/choose-daily-passage';
-import { createPassageFilter } from '@faith-journal/domain/passages/denylist';
+import type { Entry } from '@faith-journal/domain/entries/entry';
+import { chooseWeekPassage, mergeEntries } from '@faith-journal/domain/verses/choose-week-passage';
 import { summarizeWeek } from '@faith-journal/domain/verses/summarize-week';
 import { createModelCaller } from './model-caller';
 import { requestPassages } from './request-passages';
@@ -21,7 +20,8 @@ export async function chooseDailyRef(
   dependencies: ServerDependencies,
   input: DailyVerseInput,
 ): Promise<VerseRef> {
-  return (await requestModelRef(dependencies, input)) ?? chooseMatcherRef(input);
+  const modelRef = await requestModelRef(dependencies, input);
+  return modelRef ?? chooseWeekPassage(input.weekEntries, input.localDate, input.recentRefs);
 }
 
 async function requestModelRef(
@@ -39,22 +39,4 @@ async function requestModelRef(
     passageCount: 1,
   });
   return passages?.[0]?.ref;
-}
-
-function chooseMatcherRef({ localDate, weekEntries, recentRefs }: DailyVerseInput): VerseRef {
-  const ref = chooseDailyPassage(summarizeWeek(weekEntries), localDate, recentRefs);
-  if (weekEntries.length === 0) return ref;
-
-  const wholeWeek = mergeEntries(weekEntries);
-  const isAllowed = createPassageFilter(wholeWeek);
-  return isAllowed(ref) ? ref : chooseDailyPassage(wholeWeek, localDate, recentRefs);
-}
-
-/** Unlike summarizeWeek, keeps all that the denylist depends on: the lowest mood, all tags and text. */
-function mergeEntries(entries: readonly Entry[]): Reflection {
-  return {
-    mood: Math.min(...entries.map((entry) => entry.mood)),
-    tags: [...new Set(entries.flatMap((entry) => entry.tags))],
-    text: entries.map((entry) => entry.text).join('\n\n'),
-  };
 }
