@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { HelplinesScreen } from '../features/helplines/helplines-screen';
 import type { StackParams } from '../route-params';
 import { TabNavigator } from './tab-navigator';
 import { ThemedNavigationContainer } from './themed-navigation-container';
@@ -13,6 +14,7 @@ export function StackNavigator(): ReactElement {
     <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Helplines" component={HelplinesScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

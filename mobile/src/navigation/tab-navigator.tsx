@@ -9,6 +9,7 @@ import { HomeScreen } from '../features/home/home-screen';
 import type { TabParams } from '../route-params';
 import { FADE_DURATION_MS, useReduceMotion } from '../ui/reduce-motion';
 import { TabBar } from './tab-bar';
+import { useReminderNavigation } from './use-reminder-navigation';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -21,6 +22,7 @@ function createTabOptions(title: string, Icon: LucideIcon): BottomTabNavigationO
 
 export function TabNavigator(): ReactElement {
   const isReduceMotionEnabled = useReduceMotion();
+  useReminderNavigation();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
