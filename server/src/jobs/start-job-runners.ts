@@ -26,9 +26,12 @@ export function startJobRunners(
         ? { task: name, match: schedule, options: { priority: SCHEDULED_JOB_PRIORITY } }
         : [],
     );
+    const baseOptions = createRunnerOptions(dependencies, runnerTasks);
     const options = {
-      ...createRunnerOptions(dependencies, runnerTasks),
+      ...baseOptions,
       concurrency,
+      // One fetch serves all workers. Otherwise each idle worker scans the other runner's backlog.
+      preset: { worker: { ...baseOptions.preset?.worker, localQueue: { size: concurrency } } },
       parsedCronItems: parseCronItems(cronItems),
     };
     return superviseRunner(dependencies, options, stopController.signal);
