@@ -11,6 +11,7 @@ export function createFakeNotificationScheduler() {
     cancelReminder: async (localDate) => void remindersByDate.delete(localDate),
     cancelAllReminders: async () => remindersByDate.clear(),
     subscribeToReminderPress: presses.subscribe,
+    deliverReminder: (localDate) => void remindersByDate.delete(localDate),
     pressReminder: presses.emit,
   };
 }
