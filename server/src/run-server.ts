@@ -23,6 +23,8 @@ export async function runServer(
 
   await stopRequest;
   logger.info('Draining requests and jobs');
+  // close() ends only idle connections. A busy one would stay open for its keep-alive timeout.
+  server.server.keepAliveTimeout = 1;
   await Promise.all([server.close(), stopJobRunners()]);
   await database.pool.end();
 }

@@ -24,6 +24,8 @@ export function createRunnerOptions(
   return {
     pgPool: dependencies.database.pool,
     noHandleSignals: true,
+    // Only with batching does a stopping runner wait until the results of its jobs are stored.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(
       tasks.map((task) => [task.name, (payload: unknown) => runTask(dependencies, task, payload)]),
     ),
