@@ -42,29 +42,31 @@ function buildColumns(transaction: WriteTransaction, record: EntryRecord): Mutab
 
 async function insertRecommendations(
   { connection, user, dataKey }: WriteTransaction,
-  record: EntryRecord,
+  records: readonly EntryRecord[],
 ): Promise<void> {
-  if (isTombstone(record) || record.recommendations.length === 0) return;
-  await connection.insert(recommendations).values({
-    userId: user.id,
-    entryId: record.id,
-    encryptedItems: encryptJson(dataKey, record.recommendations),
+  const rows = records.flatMap((record) => {
+    if (isTombstone(record) || record.recommendations.length === 0) return [];
+    const encryptedItems = encryptJson(dataKey, record.recommendations);
+    return { userId: user.id, entryId: record.id, encryptedItems };
   });
+  if (rows.length > 0) await connection.insert(recommendations).values(rows);
 }
 
-/** Returns false, and stores nothing, when the user already has a row with record.id. */
-export async function insertEntryRecord(
+/** Returns false when the user already has a row with one of the IDs. The caller must roll back. */
+export async function insertEntryRecords(
   transaction: WriteTransaction,
-  record: EntryRecord,
+  records: readonly EntryRecord[],
 ): Promise<boolean> {
-  const { rowCount } = await getInsertStatement(transaction.connection).execute({
+  const statement = getInsertStatement(transaction.connection);
+  const rows = records.map((record) => ({
     userId: transaction.user.id,
     id: record.id,
     firstWriteId: record.writeIds[0],
     ...buildColumns(transaction, record),
-  });
-  if (rowCount === 0) return false;
-  await insertRecommendations(transaction, record);
+  }));
+  const results = await Promise.all(rows.map((row) => statement.execute(row)));
+  if (results.some(({ rowCount }) => rowCount === 0)) return false;
+  await insertRecommendations(transaction, records);
   return true;
 }
 
@@ -83,5 +85,5 @@ export async function updateEntryRecord(
       .delete(recommendations)
       .where(and(eq(recommendations.userId, user.id), eq(recommendations.entryId, record.id))),
   ]);
-  await insertRecommendations(transaction, record);
+  await insertRecommendations(transaction, [record]);
 }

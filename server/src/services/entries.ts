@@ -3,7 +3,7 @@ import { resolveEntryWrite } from '@faith-journal/domain/sync/resolve-entry-writ
 import { isTombstone } from '@faith-journal/domain/sync/tombstone';
 import type { UserTransaction, WriteTransaction } from '../database/user-transaction';
 import { findEntry, listEntryRecords } from '../repositories/entries';
-import { insertEntryRecord, updateEntryRecord } from '../repositories/entry-writes';
+import { insertEntryRecords, updateEntryRecord } from '../repositories/entry-writes';
 import { enqueueJobs } from '../repositories/job-queue';
 import { ApiError } from './api-error';
 
@@ -14,30 +14,43 @@ function getFirstWriteId(record: EntryRecord): string {
   return record.writeIds[0] ?? record.id;
 }
 
+/** Returns the records after writes. An unchanged record is the same object as in storedRecords. */
+function applyWrites(
+  storedRecords: readonly EntryRecord[],
+  writes: readonly EntryRecord[],
+): EntryRecord[] {
+  const records = [...storedRecords];
+  for (const write of writes) {
+    const rows = records.filter((row) => getFirstWriteId(row) === getFirstWriteId(write));
+    const record = resolveEntryWrite(rows, write);
+    if (!record) continue;
+    const replacedRow = rows.find((row) => row.id === record.id);
+    if (replacedRow) records[records.indexOf(replacedRow)] = record;
+    else records.push(record);
+  }
+  return records;
+}
+
 /** Applies writes in order. Returns every row that shares a first write ID with one of them. */
 export async function writeEntries(
   transaction: WriteTransaction,
   writes: readonly EntryRecord[],
 ): Promise<{ records: EntryRecord[] }> {
   const storedRecords = await listEntryRecords(transaction, writes.map(getFirstWriteId));
-  const recordsById = new Map(storedRecords.map((record) => [record.id, record]));
-
-  for (const write of writes) {
-    const rows = [...recordsById.values()].filter(
-      (row) => getFirstWriteId(row) === getFirstWriteId(write),
-    );
-    const record = resolveEntryWrite(rows, write);
-    if (!record) continue;
-    if (rows.some((row) => row.id === record.id)) {
-      await updateEntryRecord(transaction, record);
-    } else if (!(await insertEntryRecord(transaction, record))) {
-      throw new ApiError('BAD_REQUEST', 'writeIds must not contain the ID of another entry');
-    }
-    recordsById.set(record.id, record);
-  }
-
-  const records = [...recordsById.values()];
+  const records = applyWrites(storedRecords, writes);
   const changedRecords = records.filter((record) => !storedRecords.includes(record));
+  const hasStoredRow = (record: EntryRecord): boolean =>
+    storedRecords.some(
+      (row) => row.id === record.id && getFirstWriteId(row) === getFirstWriteId(record),
+    );
+
+  const newRecords = changedRecords.filter((record) => !hasStoredRow(record));
+  if (!(await insertEntryRecords(transaction, newRecords))) {
+    throw new ApiError('BAD_REQUEST', 'writeIds must not contain the ID of another entry');
+  }
+  for (const record of changedRecords.filter(hasStoredRow)) {
+    await updateEntryRecord(transaction, record);
+  }
   await enqueueRecommendationJobs(transaction, changedRecords);
   return { records };
 }
