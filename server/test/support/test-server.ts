@@ -49,7 +49,7 @@ export async function setUpTestServer(options: ServerOptions = DEFAULT_OPTIONS) 
     logs.length = 0;
     await database.pool.query(`
       delete from users; delete from sessions; delete from sign_in_tokens; delete from verse_texts;
-      delete from graphile_worker._private_jobs`);
+      delete from runner_heartbeats; delete from graphile_worker._private_jobs`);
   });
 
   afterAll(async () => {

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { buildEntry } from '@faith-journal/domain/test/build-entry';
+import { buildSavedVerse, RECOMMENDATIONS } from './build-records';
+
+/** Creates a user with a row in every table of user data, and with one waiting job. */
+export async function createPopulatedUser({ createTestUser, runJobs }, text = 'Private text') {
+  const user = await createTestUser({ aiConsent: 'granted' });
+  const { api, syncEpoch } = user;
+  const recommendations = RECOMMENDATIONS.map(({ ref }) => ({ ref, reason: text }));
+  const entry = buildEntry({ text, recommendations, isModelEligible: true, recState: 'failed' });
+  const savedVerse = buildSavedVerse({ note: text });
+  const textKey = { localDate: entry.localDate, ref: savedVerse.ref, kind: 'prayer' };
+
+  await api.entries.create.mutate({ syncEpoch, entry });
+  await api.saved.toggle.mutate({ syncEpoch, record: savedVerse });
+  const deviceId = randomUUID();
+  await api.pushDevices.update.mutate({ deviceId, enabled: true });
+  await api.dailyVerses.ensure.mutate({ localDate: entry.localDate });
+  await api.generatedTexts.ensure.mutate(textKey);
+  await runJobs();
+  await api.generatedTexts.report.mutate(textKey);
+  return { ...user, entry, savedVerse, textKey, deviceId };
+}
+
+/** Returns the name of every table that has a user_id column, including tables added later. */
+export async function listUserTables(pool): Promise<string[]> {
+  const { rows } = await pool.query(`
+    select table_name from information_schema.columns
+    where table_schema = 'public' and column_name = 'user_id' order by table_name`);
+  return rows.map((row) => row.table_name);
+}
