@@ -16,14 +16,14 @@ export function VersesInvitation({ entry }: { entry: Entry }): ReactElement {
   // While a draft exists, only the editor may change the entry.
   if (hasTextOrTags(entry) && !hasDraft) {
     return (
-      <EmptyState sceneKey="lighthouse" title="This entry has no verses yet">
+      <EmptyState sceneKey="lighthouseCoast" title="This entry has no verses yet">
         <Button isCompact label="Find verses" onPress={() => findEntryVerses(account, entry.id)} />
       </EmptyState>
     );
   }
   return (
     <EmptyState
-      sceneKey="lighthouse"
+      sceneKey="lighthouseCoast"
       title="Checking in is enough"
       message="If you would like verses, add a feeling or a few words."
     >

@@ -1,4 +1,6 @@
 import type { LocalDate } from '@faith-journal/domain/calendar/local-date';
+import { hasTextOrTags } from '@faith-journal/domain/entries/entry';
+import { isSameReflection } from '@faith-journal/domain/sync/resolve-entry-write';
 import type { Draft } from '../storage/draft';
 import type { Account } from './account';
 import { readDeviceState } from './device-state';
@@ -13,7 +15,7 @@ export interface DraftOptions {
   mood?: number;
 }
 
-/** Stores nothing: a draft exists from its first writeDraft. */
+/** Stores nothing: a draft exists from its first writeDraft with unsaved content. */
 export function openDraft({ storage, ports }: Account, options: DraftOptions = {}): Draft {
   const storedDraft = options.entryId && storage.drafts.getRecord(options.entryId);
   if (storedDraft) return storedDraft;
@@ -29,9 +31,17 @@ export function openDraft({ storage, ports }: Account, options: DraftOptions = {
   return { entryId: writeId, writeId, baseEntry: null, localDate, mood, tags: [], text: '' };
 }
 
+/** False for an unchanged edit, and for a new entry with only a mood and a date. */
+export function hasUnsavedContent(draft: Draft): boolean {
+  const { baseEntry } = draft;
+  if (!baseEntry) return hasTextOrTags(draft);
+  return baseEntry.localDate !== draft.localDate || !isSameReflection(baseEntry, draft);
+}
+
 /** Notifies no subscriber, so that typing renders only the editor. */
-export function writeDraft(account: Account, draft: Draft): void {
-  account.storage.drafts.setRecord(draft.entryId, draft);
+export function writeDraft({ storage }: Account, draft: Draft): void {
+  if (hasUnsavedContent(draft)) storage.drafts.setRecord(draft.entryId, draft);
+  else storage.drafts.removeRecord(draft.entryId);
 }
 
 export function discardDraft(account: Account, entryId: string): void {

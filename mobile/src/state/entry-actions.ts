@@ -10,7 +10,7 @@ import { includesAllWriteIds } from '@faith-journal/domain/sync/write-ids';
 import type { Draft } from '../storage/draft';
 import type { Account } from './account';
 import { readDeviceState } from './device-state';
-import { discardDraft } from './drafts';
+import { discardDraft, hasUnsavedContent } from './drafts';
 import { listEntriesInRange } from './entry-queries';
 import { publishWrite } from './publish-write';
 import { sendJobRequest, type RequestResult } from './send-request';
@@ -53,7 +53,7 @@ function chooseVerseFields(account: Account, draft: Draft): VerseFields {
 /** Throws, and keeps the draft, when its text exceeds the limit or the storage write fails. */
 export function saveDraft(account: Account, draft: Draft): Entry {
   const { entryId, writeId, baseEntry, localDate, mood, tags, text } = draft;
-  if (baseEntry?.localDate === localDate && isSameReflection(baseEntry, draft)) {
+  if (baseEntry && !hasUnsavedContent(draft)) {
     discardDraft(account, entryId);
     return baseEntry;
   }

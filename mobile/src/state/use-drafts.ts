@@ -15,6 +15,7 @@ export interface DraftEditor {
   draft: Draft;
   /** True when the latest change is only in memory, because the storage write failed. */
   hasWriteFailed: boolean;
+  getLatestDraft: () => Draft;
   updateDraft: (changes: Partial<Pick<Draft, 'localDate' | 'mood' | 'tags' | 'text'>>) => void;
   /** Throws, and keeps the draft, when its text exceeds the limit or the storage write fails. */
   saveDraft: () => Entry;
@@ -25,6 +26,7 @@ function createDraftEditor(account: Account, options?: DraftOptions): StoreApi<D
   return createStore<DraftEditor>((setState, getState) => ({
     draft: openDraft(account, options),
     hasWriteFailed: false,
+    getLatestDraft: () => getState().draft,
     updateDraft(changes) {
       const draft = { ...getState().draft, ...changes };
       try {

@@ -4,14 +4,19 @@ import type { MoodPalette } from './mood-palette';
 
 export const HILLS_HEIGHT = 112;
 
+interface HillsProps {
+  palette: MoodPalette;
+  height?: number | '100%';
+}
+
 /** Three ridges at the parent's width. The nearest one has the palette's groundColor. */
-export function Hills({ palette }: { palette: MoodPalette }): ReactElement {
+export function Hills({ palette, height = HILLS_HEIGHT }: HillsProps): ReactElement {
   const [farColor, middleColor] = palette.hillColors;
   return (
     <Svg
       aria-hidden
       width="100%"
-      height={HILLS_HEIGHT}
+      height={height}
       viewBox={`0 458 390 ${HILLS_HEIGHT}`}
       preserveAspectRatio="none"
     >

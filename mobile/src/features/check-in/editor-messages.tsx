@@ -1,0 +1,65 @@
+import { MAX_ENTRY_TEXT_LENGTH } from '@faith-journal/domain/entries/entry';
+import { countCharacters } from '@faith-journal/domain/text/character-count';
+import { formatInteger } from '@faith-journal/domain/text/format-count';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { RecognitionFailure } from '../../ports/speech-recognizer';
+import { useAnnouncement } from '../../state/use-announcement';
+import { AppText } from '../../ui/app-text';
+
+/** The toolbar does not scroll, so its growth would take the editor's space. */
+export const MAX_TOOLBAR_FONT_SCALE = 1.3;
+
+const MIN_COUNTER_CHARACTER_COUNT = MAX_ENTRY_TEXT_LENGTH - 500;
+const UNAVAILABLE_MESSAGE = 'Dictation isn’t available on this phone right now.';
+const DICTATION_FAILURE_MESSAGES: Record<RecognitionFailure, string> = {
+  permissionDenied: UNAVAILABLE_MESSAGE,
+  unavailable: UNAVAILABLE_MESSAGE,
+  interrupted: 'Dictation was interrupted. Tap the microphone to carry on.',
+  transient: 'Dictation stopped. Tap the microphone to try again.',
+};
+
+interface EditorMessagesProps {
+  text: string;
+  saveError: string | null;
+  dictationFailure: RecognitionFailure | null;
+}
+
+/** The current error, and a character counter near the limit. */
+export function EditorMessages({
+  text,
+  saveError,
+  dictationFailure,
+}: EditorMessagesProps): ReactElement {
+  const message = saveError ?? (dictationFailure && DICTATION_FAILURE_MESSAGES[dictationFailure]);
+  const characterCount = countCharacters(text);
+  useAnnouncement(message);
+  return (
+    <>
+      {characterCount >= MIN_COUNTER_CHARACTER_COUNT && (
+        <AppText
+          variant="smallLabel"
+          color={characterCount > MAX_ENTRY_TEXT_LENGTH ? 'danger' : 'textMuted'}
+          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+          style={styles.counter}
+        >
+          {formatInteger(characterCount)} of {formatInteger(MAX_ENTRY_TEXT_LENGTH)} characters
+        </AppText>
+      )}
+      {message !== null && (
+        <AppText
+          role="alert"
+          variant="caption"
+          color={saveError ? 'danger' : 'textMuted'}
+          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+        >
+          {message}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,87 @@
+import { chooseWritingPrompt } from '@faith-journal/domain/entries/writing-prompts';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import type { Draft } from '../../state/use-drafts';
+import { MAX_FONT_SCALES } from '../../ui/app-text';
+import { EntranceView } from '../../ui/entrance-view';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { createStylesHook, useTheme } from '../../ui/theme';
+import { spacing, typography } from '../../ui/tokens';
+import { DraftSummary } from './draft-summary';
+import { StepTitle } from './step-title';
+import { TextToolbar } from './text-toolbar';
+import type { Dictation } from './use-dictation';
+import { WritingPrompt } from './writing-prompt';
+
+interface TextStepProps {
+  header: ReactNode;
+  draft: Draft;
+  dictation: Dictation;
+  saveError: string | null;
+  onChangeMood: () => void;
+  onSave: () => void;
+}
+
+/**
+ * While the keyboard is open, the input takes all the space between the header and the toolbar and
+ * scrolls its own text, which keeps the caret and Save visible at any window and text size.
+ */
+export function TextStep({
+  header,
+  draft,
+  dictation,
+  saveError,
+  onChangeMood,
+  onSave,
+}: TextStepProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const [skipCount, setSkipCount] = useState(0);
+  const prompt = chooseWritingPrompt(draft.mood, draft.localDate, skipCount);
+  return (
+    <ScrollScreen
+      header={header}
+      footer={
+        <TextToolbar
+          text={draft.text}
+          dictation={dictation}
+          saveError={saveError}
+          onSave={onSave}
+        />
+      }
+      contentStyle={styles.content}
+    >
+      <View style={isKeyboardVisible && styles.hidden}>
+        <StepTitle title="What’s on your heart?" />
+        <DraftSummary draft={draft} onPress={onChangeMood} />
+      </View>
+      <TextInput
+        {...dictation.inputProps}
+        aria-label="Journal entry"
+        multiline
+        placeholder={isKeyboardVisible ? prompt : 'Write or speak. A few words are enough.'}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.primary}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.reading}
+        textAlignVertical="top"
+        style={[styles.input, isKeyboardVisible && styles.inputAboveKeyboard]}
+      />
+      {!isKeyboardVisible && (
+        <EntranceView>
+          <WritingPrompt prompt={prompt} onSkip={() => setSkipCount(skipCount + 1)} />
+        </EntranceView>
+      )}
+    </ScrollScreen>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  content: { gap: spacing.sm, paddingBottom: 0 },
+  hidden: { display: 'none' },
+  // With an explicit height, the input grows into the free space and not with its text.
+  input: { ...typography.reading, flexGrow: 1, height: 120, padding: 0, color: colors.text },
+  inputAboveKeyboard: { height: typography.reading.lineHeight },
+}));

@@ -1,0 +1,57 @@
+import { useCallback, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { useAccount } from '../../state/account-context';
+import { useDependencies } from '../../state/dependencies-context';
+import { getDevicePreferences, updateDevicePreferences } from '../../state/settings';
+
+const SPEECH_PROVIDER_NAME = Platform.OS === 'android' ? 'Google' : 'Apple';
+
+interface DictationAccess {
+  isPermissionDenied: boolean;
+  refreshPermission: () => void;
+  /** Resolves the recognition options, or null when the user refuses. */
+  requestAccess: () => Promise<{ isOnDevice: boolean } | null>;
+}
+
+/** The system permission, and the user's consent when audio may leave the device. */
+export function useDictationAccess(): DictationAccess {
+  const account = useAccount();
+  const { appLifecycle, dialogs, speechRecognizer } = useDependencies();
+  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+
+  const refreshPermission = useCallback(() => {
+    void speechRecognizer
+      .getPermission()
+      .then((permission) => setIsPermissionDenied(permission === 'denied'));
+  }, [speechRecognizer]);
+
+  useEffect(() => {
+    refreshPermission();
+    return appLifecycle.subscribeToState((state) => {
+      if (state === 'active') refreshPermission();
+    });
+  }, [appLifecycle, refreshPermission]);
+
+  async function confirmOffDeviceDictation(): Promise<boolean> {
+    if (getDevicePreferences(account).isOffDeviceDictationAllowed) return true;
+    const isAllowed = await dialogs.requestConfirmation({
+      title: `Dictate with ${SPEECH_PROVIDER_NAME}’s help?`,
+      message: `This phone may send what you say to ${SPEECH_PROVIDER_NAME} to turn it into text.`,
+      confirmLabel: 'Allow',
+      cancelLabel: 'I’ll type',
+      isDestructive: false,
+    });
+    if (isAllowed) updateDevicePreferences(account, { isOffDeviceDictationAllowed: true });
+    return isAllowed;
+  }
+
+  async function requestAccess(): ReturnType<DictationAccess['requestAccess']> {
+    const permission = await speechRecognizer.requestPermission();
+    setIsPermissionDenied(permission === 'denied');
+    if (permission !== 'granted') return null;
+    const isOnDevice = await speechRecognizer.isOnDeviceAssured();
+    return isOnDevice || (await confirmOffDeviceDictation()) ? { isOnDevice } : null;
+  }
+
+  return { isPermissionDenied, refreshPermission, requestAccess };
+}

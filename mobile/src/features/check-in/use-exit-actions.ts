@@ -1,0 +1,93 @@
+import { MAX_ENTRY_TEXT_LENGTH } from '@faith-journal/domain/entries/entry';
+import { countCharacters } from '@faith-journal/domain/text/character-count';
+import { formatCount } from '@faith-journal/domain/text/format-count';
+import { useRef, useState } from 'react';
+import { useAppNavigation } from '../../components/use-app-navigation';
+import { useDependencies } from '../../state/dependencies-context';
+import type { DraftEditor } from '../../state/use-drafts';
+import type { Dictation } from './use-dictation';
+
+const STORAGE_ERROR = 'This couldn’t be stored. Free some space on your phone, then try again.';
+
+interface ExitActions {
+  saveError: string | null;
+  saveEntry: () => Promise<void>;
+  /** Keeps the draft. */
+  closeEditor: () => Promise<void>;
+  confirmDiscard: () => Promise<void>;
+}
+
+function getLengthError(text: string): string | null {
+  const excessCount = countCharacters(text) - MAX_ENTRY_TEXT_LENGTH;
+  if (excessCount <= 0) return null;
+  return `To save, shorten this by ${formatCount(excessCount, 'character')}. Your draft keeps every word.`;
+}
+
+/** Each action first waits for the final transcript of a dictation in progress. */
+export function useExitActions(editor: DraftEditor, { stopDictation }: Dictation): ExitActions {
+  const navigation = useAppNavigation();
+  const { dialogs, haptics } = useDependencies();
+  const [failure, setFailure] = useState<'length' | 'storage' | null>(null);
+  // The screen still receives presses while it animates away.
+  const hasExited = useRef(false);
+
+  function closeScreen(): void {
+    if (!hasExited.current) navigation.pop();
+    hasExited.current = true;
+  }
+
+  async function saveEntry(): Promise<void> {
+    await stopDictation();
+    if (hasExited.current) return;
+    const { entryId, baseEntry, text } = editor.getLatestDraft();
+    if (getLengthError(text)) return setFailure('length');
+    try {
+      editor.saveDraft();
+    } catch {
+      return setFailure('storage');
+    }
+    haptics.playSuccess();
+    if (baseEntry) return closeScreen();
+    hasExited.current = true;
+    navigation.replace('Recommendations', { entryId });
+  }
+
+  async function closeEditor(): Promise<void> {
+    await stopDictation();
+    if (!editor.hasWriteFailed) return closeScreen();
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: 'Close and lose your latest words?',
+      message: 'They couldn’t be stored on this phone.',
+      confirmLabel: 'Close',
+      cancelLabel: 'Keep writing',
+      isDestructive: true,
+    });
+    if (isConfirmed) closeScreen();
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    await stopDictation();
+    const isEdit = editor.draft.baseEntry !== null;
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: isEdit ? 'Discard your changes?' : 'Discard this check-in?',
+      message: isEdit ? 'The entry stays as you last saved it.' : 'It can’t be brought back.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep writing',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    try {
+      editor.discardDraft();
+    } catch {
+      return setFailure('storage');
+    }
+    closeScreen();
+  }
+
+  function getSaveError(): string | null {
+    if (editor.hasWriteFailed || failure === 'storage') return STORAGE_ERROR;
+    return failure === 'length' ? getLengthError(editor.draft.text) : null;
+  }
+
+  return { saveError: getSaveError(), saveEntry, closeEditor, confirmDiscard };
+}
