@@ -27,12 +27,6 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
-// expo-speech-recognition passes every transcript to Log.d. R8 removes these calls.
-const DEBUG_LOG_REMOVAL_RULE = `-assumenosideeffects class android.util.Log {
-  public static int v(...);
-  public static int d(...);
-}`;
-
 /** Returns an absolute path, as the project in dev/ extends this config from another root. */
 function resolveAsset(name: string): string {
   return path.join(__dirname, 'assets', `${name}.png`);
@@ -91,11 +85,7 @@ const config: ExpoConfig = {
       {
         // Without scene support, a build made with Xcode 27 crashes at launch on iOS 27.
         ios: { enableSceneSupport: true },
-        android: {
-          usesCleartextTraffic: false,
-          enableMinifyInReleaseBuilds: true,
-          extraProguardRules: DEBUG_LOG_REMOVAL_RULE,
-        },
+        android: { usesCleartextTraffic: false },
       },
     ],
     [

@@ -101,17 +101,6 @@ describe('Android', () => {
     expect(intentData).toContainEqual({ $: { 'android:scheme': 'faithmoodjournal' } });
   });
 
-  it('configures R8 to remove debug log calls', () => {
-    const [, buildProperties] = config.plugins.find(([name]) => name === 'expo-build-properties');
-
-    expect(buildProperties.android).toMatchObject({
-      enableMinifyInReleaseBuilds: true,
-      extraProguardRules: expect.stringMatching(
-        /-assumenosideeffects class android.util.Log {[^}]+ d\(/,
-      ),
-    });
-  });
-
   it.each(['colors', 'colorsNight'])('defines the accent colour in %s', (resourceName) => {
     expect(android[resourceName].resources.color.map(({ $ }) => $.name)).toContain('colorAccent');
   });
