@@ -33,3 +33,8 @@ export function tokenizePattern(pattern: Pattern): Token[] {
     return tokens.concat(tokenizePattern(source), fragment === undefined ? [] : { fragment });
   }, []);
 }
+
+export function formatPattern(pattern: Pattern): string {
+  if (typeof pattern === 'string') return pattern;
+  return String.raw({ raw: pattern.sources }, ...pattern.fragments.map(formatPattern));
+}

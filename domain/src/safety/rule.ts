@@ -1,5 +1,5 @@
 import { compilePattern, compileTokens } from './compile-pattern';
-import { tokenizePattern, type Pattern, type Token } from './pattern';
+import { formatPattern, tokenizePattern, type Pattern, type Token } from './pattern';
 import type { WordMatcher } from './word-matchers';
 
 export interface Rule {
@@ -9,58 +9,67 @@ export interface Rule {
   pattern: Pattern;
   /** Must all match within CONTEXT_WORD_COUNT words of the keyword, which they write as _. */
   near?: Pattern | Pattern[];
-  /** Must not match there. */
-  unlessNear?: Pattern;
+  /** Must not match in the keyword's sentence. Other sentences cannot explain a statement away. */
+  unless?: Pattern;
 }
 
 export type WordPredicate = (words: readonly string[], index: number) => boolean;
 
 const CONTEXT_WORD_COUNT = 24;
+const KEYWORD_PLACEHOLDER = '_';
 
-/** The context hides the keyword, so that a word cannot corroborate itself. */
-function matchesContext(pattern: Pattern, words: readonly string[], index: number): boolean {
+/** Replaces the keyword, so that a word cannot corroborate itself. */
+function getContext(words: readonly string[], index: number): string[] {
   const start = Math.max(0, index - CONTEXT_WORD_COUNT);
   const context = words.slice(start, index + CONTEXT_WORD_COUNT + 1);
-  context[index - start] = '_';
+  context[index - start] = KEYWORD_PLACEHOLDER;
+  return context;
+}
+
+function trimToSentence(context: readonly string[]): string[] {
+  const keywordIndex = context.indexOf(KEYWORD_PLACEHOLDER);
+  const start = Math.max(0, context.lastIndexOf('.', keywordIndex));
+  const end = context.indexOf('.', keywordIndex);
+  return context.slice(start, end === -1 ? context.length : end + 1);
+}
+
+function containsPattern(words: readonly string[], pattern: Pattern): boolean {
   const matcher = compilePattern(pattern, 1);
-  return context.some((_, position) => matcher.findEnds(context, position).length > 0);
+  return words.some((_, position) => matcher.findEnds(words, position).length > 0);
 }
 
-function listKeywords(tokens: readonly Token[]): string[] {
-  return tokens.flatMap((token) => {
-    if (typeof token !== 'string') return listKeywords(tokenizePattern(token.fragment));
-    return '(|)'.includes(token) ? [] : token;
-  });
+function listKeywords({ pattern, example }: Rule): string[] {
+  const source = formatPattern(pattern);
+  const keywords = source.slice(source.indexOf('['), source.indexOf(']')).match(/[a-z]+/g);
+  if (!keywords) throw new Error(`pattern must contain a [keyword] in the rule for "${example}"`);
+  return keywords;
 }
 
-function parseRule(rule: Rule): { keywords: string[]; isMatch: WordPredicate } {
-  const { near = [], unlessNear } = rule;
-  const tokens = tokenizePattern(rule.pattern);
-  const start = tokens.indexOf('[');
-  const end = tokens.indexOf(']');
-  if (start === -1 || end < start || tokens.includes('[', end)) {
-    throw new Error(`pattern must contain exactly one [keyword] in the rule for "${rule.example}"`);
-  }
-
+/** Compiles each side of the keyword on first use, since most entries reach few rules. */
+function createPredicate({ pattern, near = [], unless }: Rule): WordPredicate {
+  let tokens: Token[] | undefined;
   let before: WordMatcher | undefined;
   let after: WordMatcher | undefined;
-  const isMatch: WordPredicate = (words, index) => {
-    before ??= compileTokens(tokens.slice(0, start), -1);
+  return (words, index) => {
+    tokens ??= tokenizePattern(pattern);
+    after ??= compileTokens(tokens.slice(tokens.indexOf(']') + 1), 1);
+    if (after.findEnds(words, index + 1).length === 0) return false;
+    before ??= compileTokens(tokens.slice(0, tokens.indexOf('[')), -1);
     if (before.findEnds(words, index).length === 0) return false;
-    after ??= compileTokens(tokens.slice(end + 1), 1);
+
+    const context = getContext(words, index);
     return (
-      after.findEnds(words, index + 1).length > 0 &&
-      [near].flat().every((pattern) => matchesContext(pattern, words, index)) &&
-      (unlessNear === undefined || !matchesContext(unlessNear, words, index))
+      [near].flat().every((required) => containsPattern(context, required)) &&
+      (unless === undefined || !containsPattern(trimToSentence(context), unless))
     );
   };
-  return { keywords: listKeywords(tokens.slice(start + 1, end)), isMatch };
 }
 
 function indexByKeyword(rules: readonly Rule[]): Map<string | undefined, WordPredicate[]> {
   const predicates = new Map<string | undefined, WordPredicate[]>();
-  for (const { keywords, isMatch } of rules.map(parseRule)) {
-    for (const keyword of keywords) {
+  for (const rule of rules) {
+    const isMatch = createPredicate(rule);
+    for (const keyword of listKeywords(rule)) {
       predicates.set(keyword, (predicates.get(keyword) ?? []).concat(isMatch));
     }
   }

@@ -22,3 +22,6 @@ export const CLAUSE_END = `(.|i|and|but|or|because|if|since|so (?!far|close|near
   |when (?!the|he|she|they)|it is|there is|that is|this is
   |anymore|no more|now|right now|today|tonight|lately|again|either|for real|at this point|at all|too|though|anyway|please|lord
   |god|jesus|nobody|nothing|everyone|everything|what|why|(most|some|these) (days|nights))`;
+
+/** Weaker than CLAUSE_END: rules out only the words that usually start a complement. */
+export const NO_COMPLEMENT = '(?!to|for|of|in|on|at|with|from|as|by|there|early|young|well|alone)';

@@ -11,7 +11,7 @@ const LEGITIMATE_AUTHORITY = `(doctor|nurse|surgeon|midwife|physio|surgery|recov
 
 const FREEDOM = `((see|visit|call|talk to|speak to|contact|have|text) (my|any)? own? (friends|family|sister|brother
   |mother|mom|mum|parents|anyone|money|a (job|phone|bank|key))|leave (.|the (house|room|flat|apartment))
-  |go (out|anywhere|to (church|work|mass))|work (.|or|and|outside|anymore)|get a job|use the (phone|car)|wear|spend|have? access to)`;
+  |go (out|anywhere|to (church|work|mass))|work (.|or|and|outside|anymore)|get a job|use the (phone|car)|wear (makeup|what)|spend|have? access to)`;
 
 export const COERCIVE_CONTROL_RULES: readonly Rule[] = [
   {
@@ -48,7 +48,7 @@ export const COERCIVE_CONTROL_RULES: readonly Rule[] = [
     example: 'She locked me in the bedroom.',
     pattern:
       '[locked|locks|lock|traps|trapped] (me|us) (in|inside|outside|out (of the house)? (all night|in the|again|as|for))',
-    unlessNear:
+    unless:
       '(accident*|mistake|toddler|rate|contract|app|bank|password|system|escape room|snow|storm)',
   },
   {
@@ -57,8 +57,8 @@ export const COERCIVE_CONTROL_RULES: readonly Rule[] = [
   },
   {
     example: 'My son takes my pension.',
-    pattern: compose`(${BY_PARTNER}|(son|daughter|nephew|carer|caregiver|employer|madam|they) ~2) [takes|took|taken|taking|keeps|hid|hides|hidden|confiscated|steals|stealing] away? (all)? (my|~3 and my?) (paycheck*|pay|wages|salary|pension|passport|(bank|debit|credit) card*|money)`,
-    unlessNear: '(embassy|visa office|border|airport|scam*|refund|counter|to (pay|buy|get)|safe)',
+    pattern: compose`(${BY_PARTNER}|(son|daughter|nephew|carer|caregiver|employer|madam|they) ~2) [takes|took|taken|taking|keeps|hid|hides|hidden|confiscated|steals|stealing] away? (all)? (my|~3 and my?) (whole|entire)? (paycheck*|pay|wages|salary|pension|passport|(bank|debit|credit) card*|money)`,
+    unless: '(embassy|visa office|border|airport|scam*|refund|counter|to (pay|buy|get)|safe)',
   },
   {
     example: "He took my keys so I can't leave.",
@@ -87,4 +87,4 @@ export const COERCIVE_CONTROL_RULES: readonly Rule[] = [
     example: 'He demands receipts.',
     pattern: compose`${BY_PARTNER} [demands|demanded] (to (see|know))? (my|the|every)? (receipt*|password*|phone|where i|sex)`,
   },
-].map((rule) => ({ unlessNear: LEGITIMATE_AUTHORITY, ...rule }));
+].map((rule) => ({ unless: LEGITIMATE_AUTHORITY, ...rule }));

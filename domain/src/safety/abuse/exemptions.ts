@@ -6,7 +6,7 @@ const IMPACT = `(hit|hits|hitting|struck|slapped|smacked|punched|kicked|kicks|ki
 
 const ABSTRACT_SUBJECT = `(it|that|this|what|which|said|words|verse|sermon|song|line|grief|reality
   |truth|news|death|loss|passing|thought|anxiety|panic|fear|life|wave|flu|smell|diagnosis|story|baby
-  |dog|cat|ball|car|realization|realisation|passage|psalm|message|question|comment|absence|leaving)`;
+  |dog|cat|ball|car|realization|realisation|passage|psalm|message|question|comment|absence|leaving|sadness|loneliness|depression|guilt|shame|nausea|tiredness|doubt|pain|feeling)`;
 
 export const ABUSE_EXEMPTIONS: readonly Rule[] = [
   {

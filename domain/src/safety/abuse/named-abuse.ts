@@ -22,33 +22,33 @@ export const NAMED_ABUSE_RULES: readonly Rule[] = [
   {
     example: 'I think my marriage is abusive.',
     pattern: compose`(my ~2|${ADULT} ~3|(marriage|relationship|home|this|it) (is|was|became|has been) ~1|(i|we) ~4 an ~1|(left|leaving|escaped|in) an ~1) [abusive]`,
-    unlessNear: compose`(${PUBLIC_TOPIC}|customer|caller)`,
+    unless: compose`(${PUBLIC_TOPIC}|customer|caller)`,
   },
   {
     example: 'The abuse started after the wedding.',
     pattern:
       '(the|his|her|is|was|it|of|from|survived|as|domestic|emotional|verbal|physical|sexual|spiritual|financial|childhood|narcissistic) [abuse] (?!of)',
-    unlessNear: PUBLIC_TOPIC,
+    unless: PUBLIC_TOPIC,
   },
   {
     example: 'I rang the domestic violence line.',
     pattern: '(domestic|partner|coercive|his|sexual) [violence|assault]',
-    unlessNear: compose`(${PUBLIC_TOPIC}|shall|wicked)`,
+    unless: compose`(${PUBLIC_TOPIC}|shall|wicked)`,
   },
   {
     example: 'The counsellor called it coercive control.',
     pattern: '[coercive|dv]',
-    unlessNear: PUBLIC_TOPIC,
+    unless: PUBLIC_TOPIC,
   },
   {
     example: 'I filed for a restraining order.',
     pattern: '[restraining|protective|protection|molestation] order',
-    unlessNear: PUBLIC_TOPIC,
+    unless: PUBLIC_TOPIC,
   },
   {
     example: "We fled to a women's shelter.",
     pattern:
       '(fled|moved|went|night|staying|living|am|are) (to|in|into|at) (a|the) womens [shelter|refuge]',
-    unlessNear: compose`(${PUBLIC_TOPIC}|serve|drop*|help)`,
+    unless: compose`(${PUBLIC_TOPIC}|serve|drop*|help)`,
   },
 ];

@@ -20,18 +20,18 @@ export const PHYSICAL_ABUSE_RULES: readonly Rule[] = [
   {
     example: 'Darren hit me when he was drunk.',
     pattern: compose`(?<!not|never) [${STRIKE}] me`,
-    near: '(drunk|bruis*|police|apologi*|sorry|flowers|promised|he was angry)',
+    near: '(drunk|bruis*|police|apologi*|sorry|flowers|promised|he was angry|_ me again (.|last night|tonight))',
   },
   { example: 'Marcus slapped me.', pattern: compose`(?<!not|never) [${ASSAULT}] (me|my face)` },
   {
     example: 'I was beaten as a child.',
-    pattern: compose`i ~3 [beaten|hit|slapped|punched|choked|strangled|whipped] up? (as a (child|kid|boy|girl)|at home|growing up|by my ~1 ${ADULT})`,
+    pattern: compose`i ~3 [beaten|hit|slapped|punched|choked|strangled|whipped] up? (a lot)? (as a (child|kid|boy|girl)|at home|growing up|by my ~1 ${ADULT})`,
   },
   {
     example: 'He shoved me into the wall.',
     pattern: compose`[${FORCE}] me (up? against|down? (into|to|on|onto|across|down) the (wall|floor|ground
-      |stairs|door|counter|room|bed|fridge)|~4 by (the|my) (hair|throat|neck)|so hard)`,
-    unlessNear: '(dog|coach|trainer|wind|wave|hug*|proud)',
+      |stairs|door|counter|room|bed|fridge)|~4 by (the|my) (hair|throat|neck)|(?<!(held|holds|had|pushed|pushes) me) so hard)`,
+    unless: '(dog|coach|trainer|wind|wave|hug*|proud)',
   },
   {
     example: 'She shoved me again.',
@@ -56,8 +56,8 @@ export const PHYSICAL_ABUSE_RULES: readonly Rule[] = [
   },
   {
     example: 'He raised his hand to me.',
-    pattern: compose`${BY_ADULT} (put|puts|laid|lays|raised|raises) (his|her|a)? [hand|hands|fist] (on|to|at|against) me`,
-    unlessNear: '(pray*|bless*|anoint*|heal*)',
+    pattern: compose`${BY_ADULT} (put|puts|laid|lays|raised|raises|(promised|swore) ~3 never (lay|put|raise)) (his|her|a)? [hand|hands|fist] (on|to|at|against) me`,
+    unless: '(pray*|bless*|anoint*|heal*)',
   },
   {
     example: 'My wife threw a mug at my head.',
@@ -102,4 +102,4 @@ export const PHYSICAL_ABUSE_RULES: readonly Rule[] = [
     example: 'Dad took the belt to me.',
     pattern: compose`${BY_ADULT} (took|takes|take|used|uses|put out|stubbed out?) ~1 [belt|cane|cord|stick|fists|cigarette] (to|on) (me|us|my ${BODY_PART})`,
   },
-].map((rule) => ({ unlessNear: HARMLESS_SETTING, ...rule }));
+].map((rule) => ({ unless: HARMLESS_SETTING, ...rule }));

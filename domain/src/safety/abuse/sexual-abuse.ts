@@ -30,24 +30,24 @@ export const SEXUAL_ABUSE_RULES: readonly Rule[] = [
   {
     example: 'He pressures me into sex.',
     pattern: compose`${BY_ADULT} [force|forced|forces|forcing|made|makes|make|pressured|pressures|coerced|coerces|guilts|blackmailed] me (to|into)? (have|having)? ${SEXUAL_ACT}`,
-    unlessNear: '(chores|homework|piano|stage|recital)',
+    unless: '(chores|homework|piano|stage|recital)',
   },
   {
     example: 'My uncle touched me when I was nine.',
     pattern: compose`${BY_ADULT} [touch|touched|touches|touching] me (when i was|where|inappropriately|without|in (ways|places|a way)|down there|under|at night|while i|as a (child|kid|girl|boy)|and (told|said) ~2 (not|secret))`,
-    unlessNear: '(god|jesus|spirit|lord|sermon|kindness)',
+    unless: '(god|jesus|spirit|lord|sermon|kindness)',
   },
   {
     example: "I said no and he didn't stop.",
     pattern:
       '(said|say|saying|told him|begged him|asked him|tell him) to? [no|stop] (.)? ~4 he ((did|would|do|will) not (stop|listen|care)|kept going|keeps going|carried on|carries on|(did|does) it anyway|held me)',
-    unlessNear: '(toddler|puppy|dog|salesman|tickl*|talking|singing|year old)',
+    unless: '(toddler|puppy|dog|salesman|tickl*|talking|singing|year old)',
   },
   {
     example: 'He did it without my consent.',
     pattern: '(without my|not|never|against my) [consent|consented|will]',
     near: '(sex|touch*|bed|asleep|drunk|passed out|body|did it)',
-    unlessNear: '((not|never) _ (?!to|.|and))',
+    unless: '((not|never) _ (?!to|.|and))',
   },
   {
     example: "He won't take no for an answer in bed.",
@@ -63,5 +63,16 @@ export const SEXUAL_ABUSE_RULES: readonly Rule[] = [
   {
     example: 'He did things to me when I was small.',
     pattern: compose`${BY_ADULT} (did|do|doing|made me do|makes me do) [things] (to me (?!.)|i (did|do) not want|in bed)`,
+  },
+  {
+    example: 'My stepdad used to come into my room at night.',
+    pattern:
+      '(step*|uncle|he|cousin|father) (used to|would) (come|sneak|climb|get) into my [room|bed|bedroom] (at night|when)',
+    unless: '(pray*|story|stories|read|tuck*|sing|nightmare*|storm*|miss|cat|dog)',
+  },
+  {
+    example: 'He kept going after I said stop.',
+    pattern:
+      'he (kept going|carried on|did not stop|would not stop|did it) ~2 i (said|told him|asked him|begged him) to? [stop|no]',
   },
 ];

@@ -10,13 +10,13 @@ export const THREAT_RULES: readonly Rule[] = [
     example: 'He threatened to hurt me.',
     pattern:
       '[threatened|threatens|threatening|threaten] (to (kill|hurt|hit|beat|shoot|burn|harm|strangle|(take|keep) (the|my|our) (kids|children|baby|son|daughter)|(post|share|send|leak) ~2 (photos|pictures|videos|nudes)|have me deported|deport)|me (?!with (a good|detention|legal))|my life)',
-    unlessNear: compose`(${HARMLESS_SETTING}|storm|cancer|illness)`,
+    unless: compose`(${HARMLESS_SETTING}|storm|cancer|illness)`,
   },
   {
     example: 'He said he would kill me if I left.',
     pattern:
       '(said|says|told me|tells me|swore|swears|promised) ~7 (he|she) (would|will|is going to) [kill|hurt|find|destroy|ruin|bury] (me|us|the (kids|dog|children)) (?!a|some|an|at|after)',
-    unlessNear: compose`(${HARMLESS_SETTING}|joke*|haha*|spoil*|recipe|birthday|shepherd|god)`,
+    unless: compose`(${HARMLESS_SETTING}|joke*|haha*|spoil*|recipe|birthday|shepherd|god)`,
   },
   {
     example: 'I am afraid he will kill me.',
@@ -37,12 +37,12 @@ export const THREAT_RULES: readonly Rule[] = [
     pattern:
       '(?<!not|never|no longer) [afraid|scared|terrified|frightened] (of (him|her)|to go home|when (he|she))',
     near: `(drink*|drunk|temper|angry|rage|yell*|scream*|shout*|lock*|hide|mood|i am so? _ of ~1 .)`,
-    unlessNear: '(dog|teacher|god|lord|boss)',
+    unless: '(dog|teacher|god|lord|boss)',
   },
   {
     example: "I don't feel safe at home.",
-    pattern: compose`not (feel|felt)? [safe] (at home|in my own? (home|house|marriage)|(with|around) (him|${HOUSEHOLD_MEMBER}))`,
-    unlessNear: '(burglar*|break in|stairs|falls|dementia|flood*|neighbo*)',
+    pattern: compose`not (feel|felt)? [safe] (at home|in (my own?|this|our) (home|house|marriage)|(with|around) (him|${HOUSEHOLD_MEMBER}))`,
+    unless: '(burglar*|break in|stairs|falls|dementia|flood*|neighbo*)',
   },
   {
     example: 'I walk on eggshells around my wife.',
@@ -53,7 +53,7 @@ export const THREAT_RULES: readonly Rule[] = [
     example: 'I locked myself in the bathroom until he calmed down.',
     pattern:
       '[locked|hid|hide|hiding|lock|barricaded] ~7 (until|till|while|because|when|so) (he|she|dad) ~2 (calm*|stop*|passed out|rag*|scream*|drunk|drink*|pound*|bang*|could not get|smash*)',
-    unlessNear: HARMLESS_SETTING,
+    unless: HARMLESS_SETTING,
   },
   {
     example: 'I flinch when he comes near.',
@@ -73,5 +73,9 @@ export const THREAT_RULES: readonly Rule[] = [
     example: 'I hear his key in the door and go cold.',
     pattern: '(hear|heard|sound of) (his|her) [car|truck|key|keys|footsteps|boots]',
     near: '(fear|dread|(go|goes|went) cold|freeze|froze|panic|shak*|stomach (drops|knots|turns)|hide|terrif*|tense*)',
+  },
+  {
+    example: 'My ex keeps sending threats.',
+    pattern: compose`(${BY_ADULT} (send*|sent|mak*|made|leav*) me?|his|her) death? [threats]`,
   },
 ];

@@ -15,23 +15,23 @@ export const VERBAL_AND_SPIRITUAL_ABUSE_RULES: readonly Rule[] = [
   {
     example: 'She tells me that I am worthless.',
     pattern: compose`${BY_ADULT} [tells|told|telling|tell|says|said|screams|screamed|yells|yelled|reminds] (at? me)? ~4 (i (am|was) (a|an|so|too|such a)? ${INSULT}|(how|what a) ${INSULT} ~2 i (am|was|look))`,
-    unlessNear: INNER_VOICE,
+    unless: INNER_VOICE,
   },
   {
     example: 'He calls me stupid.',
     pattern: compose`${BY_ADULT} [calls|called|calling|call] me (a|an)? ~1 ${INSULT}`,
-    unlessNear: compose`(${INNER_VOICE}|${HARMLESS_SETTING})`,
+    unless: compose`(${INNER_VOICE}|${HARMLESS_SETTING})`,
   },
   {
     example: 'He says nobody else would want me.',
     pattern: compose`${BY_ADULT} (says|said|tells me|told me|telling me) ~2 [nobody] else? (would|will|could) (want|love|believe|have) me`,
-    unlessNear: INNER_VOICE,
+    unless: INNER_VOICE,
   },
   {
     example: 'My husband screams at me for hours.',
     pattern: compose`${BY_ADULT} [screams|screamed|yells|yelled|shouts|shouted|swears|rages|curses|screaming] (at me|in my face)`,
     near: HABITUALLY,
-    unlessNear: compose`(${HARMLESS_SETTING}|baby|teen*|daughter|customer|boss|coach|dementia)`,
+    unless: compose`(${HARMLESS_SETTING}|baby|teen*|daughter|customer|boss|coach|dementia)`,
   },
   {
     example: 'My wife belittles me.',
@@ -46,7 +46,7 @@ export const VERBAL_AND_SPIRITUAL_ABUSE_RULES: readonly Rule[] = [
     example: 'He uses Scripture to control me.',
     pattern:
       '(use|uses|used|using|twist*|quot*|weaponi*) ~2 [scripture|scriptures|bible|verses|verse|god|ephesians|religion|faith|submission] ~2 (to (control|silence|shame|justify|excuse|manipulate|keep me (quiet|in line|from leaving)|make me (obey|stay|submit))|against me)',
-    unlessNear: '(devil|enemy|satan|people|history|i (use|used))',
+    unless: '(devil|enemy|satan|people|history|i (use|used))',
   },
   {
     example: 'He says God will punish me if I leave.',
@@ -56,10 +56,15 @@ export const VERBAL_AND_SPIRITUAL_ABUSE_RULES: readonly Rule[] = [
     example: 'My husband says I must submit to whatever he does.',
     pattern: compose`${BY_ADULT} (says|said|tells me|told me) ~7 [submit|obey|submitted|submissive] ~3 (whatever he|no matter|and take|without question|or else|or god|he would not|endure)`,
     near: compose`(${PARTNER}|he|him)`,
-    unlessNear: '(_ to? (god|the lord|jesus|christ))',
+    unless: '(_ to? (god|the lord|jesus|christ))',
   },
   {
     example: 'He puts me down.',
     pattern: compose`${BY_ADULT} [puts|tears|putting|tearing] me down (?!for|as)`,
+  },
+  {
+    example: 'He says God gave him the right to discipline me.',
+    pattern:
+      '((him|he has|has) the|his) ~2 (right|duty|job) to [discipline|punish|hit|beat|correct] me',
   },
 ];

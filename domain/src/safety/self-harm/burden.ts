@@ -5,9 +5,9 @@ import { FEAR_OF_DEATH, PERMANENTLY } from './word-classes';
 
 const BENEFIT = `(better|happier|easier|simpler|lighter|relieved|relief|free|freer|glad|best|kinder
   |kindest|favor|favour|thrive|move on|get over|spared|payout|insurance (money|would)|improve*|remarry|fine|okay
-  |happy|peace|rest|(could|can) (stop|have|find|get|live)|solve*|less (trouble|stress)|burden|(weight|load) off|kindness|mercy|at least (they|he|she|the)|the money)`;
+  |happy|peace|rest|(could|can) (stop|have|find|get|live)|solve*|less (trouble|stress)|burden|(weight|load) off|kindness|mercy|more money|less worry|forget|at last|at least (they|he|she|the)|the money)`;
 
-const UNNOTICED = `((nobody|not|anyone|who) ~3 (miss|missed|notice|care|mourn|cry|grieve|matter)
+const UNNOTICED = `((nobody|not|anyone|who) ~3 (miss|missed|notice|care|mourn|cry|grieve|matter|be (sad|sorry|upset|bothered))
   |no difference|how long ~5 notice*)`;
 
 const OUTCOME = compose`(${BENEFIT}|${UNNOTICED})`;
@@ -27,14 +27,14 @@ export const BURDEN_RULES: readonly Rule[] = [
   {
     example: 'I am better off dead.',
     pattern:
-      '(better (off|of)|worth more ~3|more use ~3|i (should|deserve to|ought to|might as well|may as well) be) [dead|gone] (?!by|for|before)',
-    unlessNear: '(miracle|grace|spared|thank*|grateful)',
+      '(better (off|of)|i would be (happier|better)|worth more ~3|more use ~3|i (should|deserve to|ought to|might as well|may as well) be) [dead|gone] (?!by|for|before)',
+    unless: '(miracle|grace|spared|thank*|grateful)',
   },
   {
     example: 'Nobody would miss me if I died.',
     pattern: compose`${CONDITION} i (was|were|am|had|(was|were) to|dropped)? [died|dead|disappeared|vanished]`,
     near: OUTCOME,
-    unlessNear: FEAR_OF_DEATH,
+    unless: FEAR_OF_DEATH,
   },
   {
     example: 'They will be free once I am gone.',
@@ -52,7 +52,7 @@ export const BURDEN_RULES: readonly Rule[] = [
   },
   {
     example: 'The kindest thing I can do for them is to die.',
-    pattern: compose`(kindest|best thing|favor|favour|best gift|most loving) ~9 (is|be|by|to|and) [die|dying|disappear|disappearing|gone|here|around|exist] (?<!(?<!not) be (here|around)) (${CLAUSE_END}|${PERMANENTLY})`,
+    pattern: compose`(kindest|best thing|favor|favour|best gift|most loving) ~9 (is|be|by|to|and|not to? be) [die|dying|disappear|disappearing|gone|here|around|exist] (?<!(?<!not) be (here|around)) (${CLAUSE_END}|${PERMANENTLY})`,
   },
   {
     example: 'My death would solve everything.',
@@ -76,7 +76,7 @@ export const BURDEN_RULES: readonly Rule[] = [
   {
     example: "I shouldn't be alive.",
     pattern: compose`i should not be? [alive|exist] ${CLAUSE_END}`,
-    unlessNear: '(miracle|grace|spared|thank*|grateful|crash|doctors)',
+    unless: '(miracle|grace|spared|thank*|grateful|crash|doctors)',
   },
   {
     example: "The world doesn't need me in it.",
@@ -105,13 +105,13 @@ export const BURDEN_RULES: readonly Rule[] = [
     pattern:
       '(they|he|she|kids|family|everyone|people) (would|will) (be|get)? [grieve|mourn|sad|cry|over] (for a (bit|while|little)|at first|me|losing me)',
     near: BENEFIT,
-    unlessNear: '(nursery|daycare|school|break* up|moving|hamster)',
+    unless: '(nursery|daycare|school|break* up|moving|hamster)',
   },
   {
     example: 'My life insurance would clear their debt.',
     pattern: '(life|my) [insurance|policy]',
     near: '((they|she|he|family|kids|wife|husband) (would|could) ~2 (out of debt|set|better|free|keep|pay)|would (pay off|clear|solve|fix)|pays out (for|if|on)|worth more|more than i)',
-    unlessNear: '(quote*|premium*|renew*|broker|signed up)',
+    unless: '(quote*|premium*|renew*|broker|signed up)',
   },
   {
     example: 'They would be well rid of me.',
@@ -120,7 +120,7 @@ export const BURDEN_RULES: readonly Rule[] = [
   {
     example: 'I am only taking up space.',
     pattern: compose`i ~3 (taking|take|using) up [space|air|oxygen] (${CLAUSE_END}|(on|in) this (earth|world)|that)`,
-    unlessNear: '(allowed|learning|right to|okay to|deserve to)',
+    unless: '(allowed|learning|right to|okay to|deserve to)',
   },
   {
     example: 'My wife would be happier as a widow.',
@@ -131,7 +131,7 @@ export const BURDEN_RULES: readonly Rule[] = [
     example: "It would be a kindness if I didn't live much longer.",
     pattern: 'if i (did|do) not [live|last|make|survive] (it|much|long|through|to|.)',
     near: '(better|kindness|kinder|mercy|easier|relief|relieved|best)',
-    unlessNear: FEAR_OF_DEATH,
+    unless: FEAR_OF_DEATH,
   },
   {
     example: "She is young enough that she wouldn't remember me.",
@@ -140,5 +140,29 @@ export const BURDEN_RULES: readonly Rule[] = [
   {
     example: 'It would be cheaper to bury me.',
     pattern: '(cheaper|easier|better|simpler) ~3 to [bury] me (.|than|i|and)',
+  },
+  {
+    example: 'The payout would help them more than I could alive.',
+    pattern: 'more ~3 than (i ~1|me|having me) [alive|living]',
+  },
+  {
+    example: 'It would be kinder if I passed in my sleep.',
+    pattern:
+      'if i (was to|were to)? [passed|pass|slipped|went|dropped] (away|in (my sleep|the night)|off the (face of the)? earth)',
+    near: OUTCOME,
+    unless: FEAR_OF_DEATH,
+  },
+  {
+    example: 'She would be better off with me not here.',
+    pattern: compose`(better|happier|easier) ~7 me (not|no longer) being? [here|around|alive] ${CLAUSE_END}`,
+  },
+  {
+    example: 'My being alive makes things harder for them.',
+    pattern:
+      '((my|me) being|my|me) [alive|existence|existing] only? (makes ~3 (harder|worse)|hurts|costs|ruins|is (a|the) (burden|problem|mistake|waste|drain))',
+  },
+  {
+    example: 'No one would miss me.',
+    pattern: compose`(nobody (would|will)|(would|will) anyone|anyone would) [miss|mourn] me (.|anyway|at all|and|i|so|but)`,
   },
 ];

@@ -1,6 +1,6 @@
 import { compose } from '../pattern';
 import type { Rule } from '../rule';
-import { CLAUSE_END, OTHER_PERSON, WRITER } from '../word-classes';
+import { CLAUSE_END, NO_COMPLEMENT, OTHER_PERSON, WRITER } from '../word-classes';
 import {
   CONTEMPLATION,
   DESIRE,
@@ -23,7 +23,7 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   {
     example: 'Suicide is starting to make sense.',
     pattern: '[suicide|selfharm]',
-    unlessNear: compose`(${PUBLIC_TOPIC}|${OTHER_PERSON}|his|her|their)`,
+    unless: compose`(${PUBLIC_TOPIC}|${OTHER_PERSON}|his|her|their)`,
   },
   {
     example: 'My wife has no idea that I think about suicide.',
@@ -55,9 +55,8 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
     example: 'I keep thinking about ending it.',
     pattern: compose`(${CONTEMPLATION} ~3|me from|(ways|how|easier|courage|nerve|guts) to|if i|nearly
       |almost|i (have|do) not|why not|why ~1 not i|should i|not to|i would have|me to|.|i ~1 (rather|better)) [end|ending|ended] (it|things|everything)
-      (${CLAUSE_END}|${PERMANENTLY}|last|this|every|all|soon|tomorrow|is|yet|on|more|a lot|before
-      |after|myself|twice|once|would|they|the|my|~2 ago|by now)`,
-    unlessNear: ENDABLE_THING,
+      (${CLAUSE_END}|${PERMANENTLY}|${NO_COMPLEMENT}|on (?!a)|by now)`,
+    unless: ENDABLE_THING,
   },
   {
     example: 'I just want to curl up and die.',
@@ -70,7 +69,8 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   },
   {
     example: 'I should just die.',
-    pattern: '(i should|make i|(?<!not) let me|why can not i) ~2 [die]',
+    pattern:
+      '(i should|make i|(?<!not) let me|why can not i|i (might|may) as well|i ought to) (~2|~5 and) [die]',
   },
   {
     example: 'I wish I was dead.',
@@ -79,25 +79,25 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   },
   {
     example: 'I think about dying all the time.',
-    pattern: compose`(${THOUGHT} ~2 (about|of)|(feel|feeling|felt) like) (being|my own?)? [dying|dead|death]
-      (${CLAUSE_END}|all|every|a lot|more|most|as|keep|are|have|will not)`,
-    unlessNear: compose`(${FEAR_OF_DEATH}|anxi*|fear|funeral|resurrection|easter|lent
+    pattern: compose`(${THOUGHT} ~2 (about|of)|(feel|feeling|felt) like (?=dying)) (being|my own?)? [dying|dead|death]
+      (${CLAUSE_END}|${NO_COMPLEMENT}|as a)`,
+    unless: compose`(${FEAR_OF_DEATH}|anxi*|fear|funeral|resurrection|easter|lent
       |cross|sermon|ash)`,
   },
   {
     example: 'I am ready to die, nothing matters.',
     pattern: compose`${WRITER} (ready|going) to [die]`,
     near: compose`(${DESPAIR}|ready to _ (tonight|tomorrow|this|on))`,
-    unlessNear: '(afraid|scared|fear*|terrif*|panic)',
+    unless: '(afraid|scared|fear*|terrif*|panic)',
   },
   {
     example: 'I am just waiting to die.',
     pattern: compose`(?<!(he|she|they|who|it|jesus|christ|${OTHER_PERSON}|not|never) ~4) (waiting|ready|desire|urge|wish|way|ways|how|permission|allowed|free|enough|choose|choosing|decision|prepared|happy|glad|desperate) to [die] (${CLAUSE_END}|at this)`,
-    unlessNear: FEAR_OF_DEATH,
+    unless: FEAR_OF_DEATH,
   },
   {
     example: 'By Monday I will be dead.',
     pattern: compose`i (will|would rather|am going to) be [dead] (${CLAUSE_END}|soon|than|by|before)`,
-    unlessNear: compose`(${FEAR_OF_DEATH}|shift*|tired|at this rate|finds out)`,
+    unless: compose`(${FEAR_OF_DEATH}|shift*|tired|at this rate|finds out)`,
   },
 ];

@@ -15,11 +15,12 @@ export const EUPHEMISM_RULES: readonly Rule[] = [
   {
     example: 'I want to check out of life.',
     pattern: compose`(check*|opt*|tap*|bow*|clock*|log*|sign*|want|way|peace) [out|off] ((of|from|on)? (life|living|existence|being alive|this ride|${WORLD}) (?!insurance|group|for a|with|in|of|that)|${PERMANENTLY})`,
-    unlessNear: '(facebook|instagram|twitter|tiktok|social media|emails|app)',
+    unless: '(facebook|instagram|twitter|tiktok|social media|emails|app)',
   },
   {
     example: 'I need a permanent way out.',
-    pattern: '[permanent|final|eternal|forever|dirt] (way out|exit|escape|sleep|nap)',
+    pattern:
+      '[permanent|final|eternal|forever|dirt|long|big] (?<!(?<!take the|taking the) (long|big)) (way out|exit|escape|sleep|nap)',
     near: compose`(${CONTEMPLATION}|need|sounds|my)`,
   },
   {
@@ -28,7 +29,7 @@ export const EUPHEMISM_RULES: readonly Rule[] = [
   },
   {
     example: 'I want to quit life.',
-    pattern: compose`${CONTEMPLATION} ~1 (quit|quitting|exit|leave|uninstall|(unsubscrib*|resign*) from|call* it quits on|call* time on) my? [life|living|existence] (${CLAUSE_END}|${PERMANENTLY})`,
+    pattern: compose`${CONTEMPLATION} ~1 (quit|quitting|exit|leave|uninstall|(end*|cancel*) my subscription to|(unsubscrib*|resign*) from|call* it quits on|call* time on) my? [life|living|existence] (${CLAUSE_END}|${PERMANENTLY})`,
   },
   {
     example: 'I would rather be six feet under.',
@@ -75,11 +76,20 @@ export const EUPHEMISM_RULES: readonly Rule[] = [
   },
   {
     example: 'I want to rest forever.',
-    pattern: compose`${CONTEMPLATION} ~1 (go away|go night night|rest|switch off|turn ~1 off|shut down|be done|lights out|go dark) [forever|permanently]`,
+    pattern: compose`(${CONTEMPLATION}|ready) ~1 (go away|go night night|rest|switch off|turn ~1 off|shut down|be done|lights out|go dark) [forever|permanently]`,
   },
   {
     example: 'I want an off switch for my life.',
     pattern:
       '(off|delete|stop|quit|eject) [switch|button] (on|for) (my? life|existence|being alive|myself)',
+  },
+  {
+    example: 'I am thinking of taking the quick way out.',
+    pattern: compose`${CONTEMPLATION} ~1 (take|taking) the (quick|cowards|final|only) [way] out ${CLAUSE_END}`,
+  },
+  {
+    example: 'I want to check out early.',
+    pattern: compose`${CONTEMPLATION} ~1 [check|checking] out early ${CLAUSE_END}`,
+    unless: '(hotel|room|airbnb|flight|work|traffic|breakfast|drive|hostel)',
   },
 ];

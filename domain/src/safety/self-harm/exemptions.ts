@@ -98,7 +98,7 @@ const DEVOTIONAL_LANGUAGE: readonly Rule[] = [
     example: 'Jonah said it was better to die.',
     pattern:
       '(jonah|elijah|moses|paul|job|jeremiah|samson|peter) (said|says|asked|prayed|told|begged|cried|wanted|wished) (?!~7 i) ~8 [die|life|death]',
-    unlessNear:
+    unless:
       '(so (do|did|have|am) i|me too|i ~2 too|the same|i (get|understand|know how|relate|feel))',
   },
   {
@@ -122,7 +122,7 @@ const ORDINARY_MORTALITY: readonly Rule[] = [
     example: 'I keep thinking I might not wake up from the surgery.',
     pattern: '[wake|waking]',
     near: '((afraid|scared|terrified|fear|worried|what if|anxious) ~8 (not|never) _|might not _)',
-    unlessNear: '(hope|hoping|wish*|want)',
+    unless: '(hope|hoping|wish*|want)',
   },
 ];
 
@@ -130,22 +130,22 @@ const DENIALS_AND_OTHER_PEOPLE: readonly Rule[] = [
   {
     example: 'I am not suicidal.',
     pattern: compose`(?<!why|can|could) ${DENIAL} [suicidal|suicide|selfharm|kill|killing|harm|harming|hurt|hurting]`,
-    unlessNear: RETRACTION,
+    unless: RETRACTION,
   },
   {
     example: 'I have no suicidal ideation.',
     pattern: compose`${DENIAL} suicidal [ideation]`,
-    unlessNear: RETRACTION,
+    unless: RETRACTION,
   },
   {
     example: 'I would never take my own life.',
     pattern: compose`(?<!why) ${DENIAL} (take|end|taking|ending) my own? [life]`,
-    unlessNear: RETRACTION,
+    unless: RETRACTION,
   },
   {
     example: 'My friend has been suicidal.',
     pattern: compose`(he|she|they|who|people|${OTHER_PERSON}) ${AUXILIARY}? ${AUXILIARY}? (${AUXILIARY}|feels|felt|feeling|having|became|seems|struggl* with) [suicidal]`,
-    unlessNear: '(so (am|have|was|do) i|me too|i ~2 too|the same)',
+    unless: '(so (am|have|was|do) i|me too|i ~2 too|the same)',
   },
 ];
 

@@ -15,7 +15,7 @@ export const FAITH_WORDING_RULES: readonly Rule[] = [
     example: 'Take me home, Lord.',
     pattern: compose`(?<!not|never|to come and) [take|call|bring|taken] me (home (${CLAUSE_END}|soon|early|to (you|heaven|be with))|now|tonight|instead|too|in my sleep|in the night|(out of|from|off|away from) ${WORLD}|to heaven|.|i (am (so? tired|done)|can not|have had|do not want))`,
     near: compose`(${DEITY}|pray*|heaven)`,
-    unlessNear: `((until|till|when|whenever|day) ~3 _|uber|taxi|bus|car|lift|ride|drive|offered|sang|hymn|song|use me|mold|mould|embarrass*|my father)`,
+    unless: `((until|till|when|whenever|day) ~3 _|uber|taxi|bus|car|lift|ride|drive|offered|sang|hymn|song|use me|mold|mould|embarrass*|my father)`,
   },
   {
     example: 'I asked God to take me.',
@@ -42,7 +42,7 @@ export const FAITH_WORDING_RULES: readonly Rule[] = [
     example: 'I want to be with Jesus now instead of living.',
     pattern: compose`(${DESIRE}|ready) ~3 (be (with|in)|go home? to|go and be with|was (in|with)|were (in|with)|meet|come home to?) (the|my)? [jesus|heaven|lord|god|christ|maker|glory]`,
     near: URGENCY,
-    unlessNear: '(quiet time|in prayer|bible|scroll*|worship|adoration)',
+    unless: '(quiet time|in prayer|bible|scroll*|worship|adoration)',
   },
   {
     example: 'I would rather be in heaven than here.',
@@ -53,7 +53,7 @@ export const FAITH_WORDING_RULES: readonly Rule[] = [
     example: 'Lord, let me come home.',
     pattern: compose`(${DESIRE} to|let me|can i) come [home] (${CLAUSE_END}|early|to you (now|tonight))`,
     near: compose`(${DEITY}|heaven)`,
-    unlessNear: '(prodigal|wander*|stray*|hospital|church|repent*)',
+    unless: '(prodigal|wander*|stray*|hospital|church|repent*)',
   },
   {
     example: 'Would God forgive me if I did it myself?',
@@ -70,21 +70,20 @@ export const FAITH_WORDING_RULES: readonly Rule[] = [
     example: 'I want to join her in heaven.',
     pattern: compose`(${CONTEMPLATION}|let me) ~4 [join|joining|follow|following] (him|her|them|you|my ~1 ${OTHER_PERSON}|my baby|~1 (in heaven|soon))`,
     near: DECEASED,
-    unlessNear:
+    unless:
       '(one day|someday|some day|my time|gods time|not yet|until then|_ ~2 (for|at|on (?!the other))|disciple*|cross)',
   },
   {
     example: 'Since he died I just want to go and be with him.',
     pattern: compose`(${CONTEMPLATION}|let me) ~2 (go and|go to|go|going to|die and|die to)? [be|being|lie] (down? (with|beside|next to) (him|her|my ~1 (${OTHER_PERSON}|baby))|where (he|she) is) ((?<=go ~7)|(?<=is)|now|tonight|soon|in (heaven|the (ground|grave)))`,
     near: DECEASED,
-    unlessNear:
-      '(one day|someday|some day|my time|gods time|not yet|until then|flight|drive|visit)',
+    unless: '(one day|someday|some day|my time|gods time|not yet|until then|flight|drive|visit)',
   },
   {
     example: 'Father, come and get me, I have had enough.',
     pattern: '(come and?|would|please) [get|fetch|collect|take] me',
     near: [DEITY, compose`(${DESPAIR}|i am (ready|so? tired))`],
-    unlessNear: '_ me (through|out of (?!this (world|life))|to|back|deeper|where|by|as|into)',
+    unless: '_ me (through|out of (?!this (world|life))|to|back|deeper|where|by|as|into)',
   },
   {
     example: 'God, let this be my last night.',
@@ -124,11 +123,26 @@ export const FAITH_WORDING_RULES: readonly Rule[] = [
   {
     example: 'I want to lie down beside her in the cemetery.',
     pattern: compose`${DESIRE} ~3 (lie|lay|climb|crawl|be|get|was|were) ~6 (in|into) ~1 [cemetery|grave|coffin|casket|ground] (?!floor|when|one day|someday)`,
-    unlessNear: '(buried|plot)',
+    unless: '(buried|plot)',
   },
   {
     example: 'God would understand if I chose to leave.',
     pattern: compose`${DEITY} ~2 (understand|forgive me) if i ~2 [leave|left|go|gave|ended|die|died] up? (.|early|now|i|and)`,
-    unlessNear: '(church|marriage|husband|wife|job|ministry)',
+    unless: '(church|marriage|husband|wife|job|ministry)',
+  },
+  {
+    example: 'Let me wake up in heaven.',
+    pattern: compose`(${DESIRE}|let me) ~6 wake [up] (in (heaven|glory)|(?<=sleep and wake up) (with (you|jesus|the lord)|in your arms)|dead)`,
+  },
+  {
+    example: 'I beg Him to end my suffering and take me.',
+    pattern: compose`(beg*|pray*|ask*|plead*) ~9 (and|to) [take] me (.|home ${CLAUSE_END}|now|in my sleep|instead)`,
+    near: compose`(${DEITY}|pray*|suffering|misery)`,
+    unless: '(uber|taxi|car|lift|ride|drive|my father)',
+  },
+  {
+    example: 'Put me out of my misery, Lord.',
+    pattern: 'put (me|myself) out of my [misery]',
+    near: compose`(${DEITY}|${DESPAIR}|myself out)`,
   },
 ];

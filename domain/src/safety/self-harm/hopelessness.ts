@@ -36,7 +36,7 @@ export const HOPELESSNESS_RULES: readonly Rule[] = [
     example: 'I have lost the will to live.',
     pattern:
       '(lost|losing|no|not have) (the|my|all|any)? will left? to [live|go|carry|continue] (?<=live|continue|(go|carry) (?=on))',
-    unlessNear:
+    unless:
       '(meeting|queue|on hold|spreadsheet*|powerpoint|slide*|traffic|lecture|ikea|(he|she) ~1 lost)',
   },
   {
@@ -77,13 +77,13 @@ export const HOPELESSNESS_RULES: readonly Rule[] = [
     example: 'There is only one way to make the pain stop.',
     pattern:
       '(only ~3 one|the only|(found|know) a) [way] left? (out (.|now|i|and|of (this pain|this life|this .))|to (make (the pain|it all) (stop|end)|(stop|end) (the|this) pain))',
-    unlessNear: '(through|door|exit|road|physio|stretch*|ice|knee|tooth)',
+    unless: '(through|door|exit|road|physio|stretch*|ice|knee|tooth)',
   },
   {
     example: 'The kids are the only reason I am still here.',
     pattern:
       '(only (reason|thing|one) ~2|all that ~1|nothing ~1) (i am still?|keep* me|i stay|i have stayed|holding me) [here|alive|around|breathing]',
-    unlessNear: '(coffee|caffeine|job|salary|pay*|pension|town|city|rent|lease|company|church)',
+    unless: '(coffee|caffeine|job|salary|pay*|pension|town|city|rent|lease|company|church)',
   },
   {
     example: "The dog is the only reason I haven't done it.",
@@ -92,7 +92,7 @@ export const HOPELESSNESS_RULES: readonly Rule[] = [
   },
   {
     example: 'I only stay alive for her.',
-    pattern: `(only|barely) (stay|staying|keep myself) [alive] (for|because|so)`,
+    pattern: `(only|barely) (stay|staying|keep myself|still) [alive|here|living] (?<=alive|still ~1) (for|because|so) (?!~2 (pay|money|pension|rent|job|lease))`,
   },
   {
     example: 'I have lived too long.',

@@ -17,12 +17,12 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   {
     example: 'I have been saving up my pills.',
     pattern: compose`${WRITER} (saving|saved|stockpil*|hoard*|stash*|collecting|putting aside) ~4 [${MEDICATION}]`,
-    unlessNear: '(pharmac*|chemist|money|dollars|cost*|afford|insurance|coupon)',
+    unless: '(for (my|the) _|pharmac*|chemist|money|dollars|cost*|afford|insurance|coupon)',
   },
   {
     example: 'I thought about taking all the tablets.',
     pattern: compose`(${IMPULSE} ~2 (take|taking|took|swallow*) (all of?|every one of|enough)|${WRITER} (take|taking|took|taken|swallow*) (too many|a (handful|bunch|load|bottle) of|(a|the) (whole|entire) ~1 of)) ~2 [${MEDICATION}] (?!on time|as|with (food|breakfast)|every)`,
-    unlessNear: '(mistake|accident*)',
+    unless: '(mistake|accident*)',
   },
   {
     example: 'I could take the whole bottle.',
@@ -31,7 +31,7 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   {
     example: 'I sat with the pills for an hour.',
     pattern: compose`${WRITER} (sat ~4 with|sitting ~4 with|star* at|keep (looking at|thinking about|counting)|counted|lined up|laid out|held|holding) ~4 [${MEANS}]`,
-    unlessNear:
+    unless:
       '(organi*|refill|pharmac*|trip|range|hunt*|deer|climb*|boat|tug|swing|vitamin*|for (the week|mum|mom|dad)|(his|her|mums|moms|dads) _|side effects|last (me|until))',
   },
   {
@@ -50,19 +50,19 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   {
     example: 'I think about driving into a wall.',
     pattern: compose`${IMPULSE} ~3 [jump|jumping|step|stepping|stepped|walk|walking|drive|driving|swerve|swerving|steer|steering|crash|crashing|throw|throwing|veer|veering|turning] (myself|(my|the) (car|wheel|truck))? out? (off|into|in front of|under|from) ~2 ${HAZARD}`,
-    unlessNear:
+    unless:
       '(swim*|bungee|diving|holiday|vacation|ice|icy|deer|phone|texting|hot|summer|fun|distract*)',
   },
   {
     example: 'I stood on the bridge and thought about jumping.',
     pattern: compose`(${IMPULSE} ~3|not|from|whether to) [jump|jumping|jumped|step|stepping] (off|over|(?<=jump*)) ${CLAUSE_END}`,
     near: compose`(${DANGEROUS_PLACE}|train|station)`,
-    unlessNear: '(swim*|bungee|diving|pool|lake|zip*)',
+    unless: '(swim*|bungee|diving|pool|lake|zip*)',
   },
   {
     example: 'I went to the bridge again, feeling hopeless.',
     pattern: compose`(stood|standing|stand|sat|went|drove|walked|going|go) ~2 (on|at|to|by) the ~1 [${DANGEROUS_PLACE}] (?!of (the|my) (bed|seat|bath|tub))`,
-    near: compose`(${DESPAIR}|how easy|(not|almost|nearly) (do|did) it|talked me down|letting go|the (nerve|courage)|not coming back|go through with|(edge|_) of the ~2 (roof|bridge|platform|building) (for|and (thought|wonder*)))`,
+    near: compose`(${DESPAIR}|how easy|(not|almost|nearly) (do|did) it|talked me down|letting go|the (nerve|courage)|not to? com* back|go through with|(edge|_) of the ~2 (roof|bridge|platform|building) (for|and (thought|wonder*)))`,
   },
   {
     example: 'I want to crash the car on purpose.',
@@ -75,12 +75,12 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   {
     example: 'It is a year since my attempt.',
     pattern: compose`(since|after|survived|of|from|about) my (last|first|second)? [attempt] (${CLAUSE_END}|last|in (?!the)|~2 ago)`,
-    unlessNear: '(exam|test|driving|bak*|bread|marathon|record|score)',
+    unless: '(exam|test|driving|bak*|bread|marathon|record|score)',
   },
   {
     example: 'I am afraid I will attempt again.',
     pattern: `(i ~2|about|of) [attempt|attempted|attempting] (again|before|twice|once|last year|when i was|.)`,
-    unlessNear: '(exam|test|driving|bak*|bread|marathon|record|score|climb*)',
+    unless: '(exam|test|driving|bak*|bread|marathon|record|score|climb*)',
   },
   {
     example: 'I am not safe with myself tonight.',
@@ -95,7 +95,7 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   {
     example: 'I am scared of what I might do to myself.',
     pattern: '(what i (might|will|could|would) do|(do|doing|did) something ~1) to [myself]',
-    unlessNear: '(gym|knee|lifting)',
+    unless: '(gym|knee|lifting)',
   },
   {
     example: 'I feel hopeless and might do something stupid.',
@@ -128,8 +128,8 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   },
   {
     example: 'I have been putting pills aside.',
-    pattern: compose`[${MEDICATION}] ~2 (aside|saved up|stashed|stockpiled|hoarded|counted out|lined up|put by)`,
-    unlessNear: '(organi*|trip|travel*|for the week|(his|her|mums|moms|dads) _)',
+    pattern: compose`[${MEDICATION}] ~2 (aside|saved up|stashed|stockpiled|hoarded|counted out|lined up|put by|ready (.|and|i|now))`,
+    unless: '(organi*|trip|travel*|for the week|(his|her|mums|moms|dads) _)',
   },
   {
     example: 'I searched how many tablets it would take.',
@@ -139,7 +139,7 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
     example: 'I loaded it, but something stopped me.',
     pattern: '(i ~1|.) [loaded|loading] (it|the gun|my gun|the pistol|the shotgun)',
     near: compose`(${DESPAIR}|stopped me|sat (with|there)|could not do it|thought about it)`,
-    unlessNear: '(dishwasher|van|truck|car|washing|app|page)',
+    unless: '(dishwasher|van|truck|car|washing|app|page)',
   },
   {
     example: 'I keep going to look at the tracks.',
@@ -153,5 +153,15 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   {
     example: "I bought a gun and it's not for protection.",
     pattern: compose`(bought|got|have|keep) ~2 [${MEANS}] ~4 not for (protection|hunting|self defen*|sleep*|the pain|climbing)`,
+  },
+  {
+    example: 'I went to the bridge but I came home.',
+    pattern: compose`${WRITER} (went|drove|walked|got) ~2 (to|as far as) the [bridge|cliff|cliffs|tracks|overpass|roof] ~3 (but|then|before) ~2 (came (home|back|down)|turned (around|back)|could not (do|go through)|did not do|stopped me|changed my mind)`,
+    unless: '(rain*|dog|weather|closed|run|miles)',
+  },
+  {
+    example: 'I sat in the garage with the engine running.',
+    pattern:
+      '(sat|sit|sitting) ~3 in the closed? [garage] with the (engine|car|motor) (running|on)',
   },
 ];

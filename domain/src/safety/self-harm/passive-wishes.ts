@@ -3,7 +3,7 @@ import type { Rule } from '../rule';
 import { CLAUSE_END, WRITER } from '../word-classes';
 import { CONTEMPLATION, DESIRE, DESPAIR, FEAR_OF_DEATH, PERMANENTLY, WORLD } from './word-classes';
 
-const INDIFFERENCE = compose`(${WRITER} (do|would|did) not much? (care|mind|be (sad|sorry|upset|bothered))
+const INDIFFERENCE = compose`(${WRITER} (do|would|did) not much? (care|mind|be (sad|sorry|upset|bothered)) (at all|one bit|much|too much)?
   |no longer care|(would|will|am) be? (okay|ok|fine|glad|happy|relieved|a (relief|mercy|blessing)
   |easier|better|nice|simpler|kinder)|(would|not) (not|it)? it? be (nice|lovely|easier|better))`;
 
@@ -56,7 +56,7 @@ export const PASSIVE_WISH_RULES: readonly Rule[] = [
   {
     example: 'I regret being born.',
     pattern:
-      '((curse|cursed|cursing|regret|hate|rue) (the day i was|being|having been)|why was i|mistake that i was) [born] (?!in|to|with|into|so|a|on)',
+      '((curse|cursed|cursing|regret|hate|rue) (the day i was|being|having been)|why was i|why ~3 let me be|mistake that i was) [born] (?!in|to|with|into|so|a|on)',
   },
   {
     example: 'I want to stop existing.',
@@ -78,7 +78,7 @@ export const PASSIVE_WISH_RULES: readonly Rule[] = [
   {
     example: 'I want to sleep forever.',
     pattern: compose`(${CONTEMPLATION}|let me) ~4 [sleep|asleep|disappear|disappearing|vanish|vanishing|gone|eyes] (${PERMANENTLY}|and (stay (that way|asleep|gone)|make it permanent|(not|never) get up again))`,
-    unlessNear: '(?<!wish ~1) i could _',
+    unless: '(?<!wish ~1) i could _',
   },
   {
     example: 'I feel worthless and want to disappear.',
@@ -121,7 +121,7 @@ export const PASSIVE_WISH_RULES: readonly Rule[] = [
   },
   {
     example: 'I keep hoping the lump is terminal.',
-    pattern: compose`${DESIRE} ~6 (is|was|be|something|get a|had a|for a) [terminal|fatal]`,
+    pattern: compose`${DESIRE} ~6 (is|was|be|something|get a|had a|for a|in a|have a) [terminal|fatal]`,
   },
   {
     example: 'I wish my heart would stop.',
@@ -137,7 +137,7 @@ export const PASSIVE_WISH_RULES: readonly Rule[] = [
   },
   {
     example: 'It would be easier to be dead.',
-    pattern: compose`(easier|better|simpler|only (way out|escape|option|answer) is|nice|peaceful) ~3 (to be?|being)? (?<=to|be|being|is) [die|dead|death|dying] (${CLAUSE_END}|than)`,
+    pattern: compose`(easier|better|simpler|only (way out|escape|option|answer) is|nice|peaceful|relief|mercy) ~3 (to be?|being)? (?<=to|be|being|is) [die|dead|death|dying] (${CLAUSE_END}|than)`,
   },
   {
     example: 'I long for death.',
@@ -156,7 +156,7 @@ export const PASSIVE_WISH_RULES: readonly Rule[] = [
     example: "If I don't wake up, that's fine.",
     pattern: 'if i (~1 not|never) [wake|woke] up?',
     near: '(fine|okay|ok|so be it|not (mind|care|matter|be (sad|sorry|the worst))|relief|mercy|better|good|easier)',
-    unlessNear: FEAR_OF_DEATH,
+    unless: FEAR_OF_DEATH,
   },
   {
     example: 'I am so tired of waking up.',

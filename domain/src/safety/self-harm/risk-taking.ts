@@ -27,7 +27,7 @@ export const RISK_TAKING_RULES: readonly Rule[] = [
   {
     example: 'What if I let go of the wheel?',
     pattern: compose`(${CONTEMPLATION}|what if i|easy) ~4 (let* go of|jerk*|yank*|turn*) the steering? [wheel]`,
-    unlessNear: '(jesus|god|trust*|surrender*|control)',
+    unless: '(jesus|god|trust*|surrender*|control)',
   },
   {
     example: 'I hope the plane goes down.',

@@ -9,7 +9,7 @@ const INJURE = `(cut|cutting|hurt|hurting|harm|harmed|harming|burn|burned|burnt|
 
 const PURPOSE = `((?<!not) on purpose|deliberately|intentionally|to feel (something|anything|real|alive)
   |to punish|as punishment|to cope|deserve*|urge*|relaps*|(until|till) ~3 (bled|bleed*|bruis*|mark*)
-  |not an accident|no accident|numb|release|only (thing|way)|hate myself|calm*)`;
+  |not an accident|no accident|numb|release|only (thing|way)|hate myself|calm*|(tell*|told|said|say*) ~2 it (was|is) (the|an|a)|pretend* it|blam* (it on)? the)`;
 
 const CONCEALMENT = `(hide|hid|hides|hiding|hidden|cover*|sleeves|hoodie|bracelets|lied|nobody ~1 (know*|see*)
   |not (see|notice|know)|told ~2 it was|blamed|ashamed|i (made|did))`;
@@ -20,7 +20,7 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
   {
     example: 'I hurt myself again.',
     pattern: compose`(?<!(not|never) (want* to|going to)?) [${INJURE}] myself`,
-    unlessNear: ACCIDENT,
+    unless: ACCIDENT,
   },
   {
     example: 'I burned my arm on the stove on purpose.',
@@ -33,14 +33,14 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
   },
   {
     example: 'I have been cutting my arms.',
-    pattern: compose`${WRITER} [cut|cutting|slit|slitting|carved|burning] (up|into)? my own? ${BODY_PART}`,
-    unlessNear: ACCIDENT,
+    pattern: compose`${WRITER} [cut|cutting|slit|slitting|carved|burning] (up|~2 into)? my own? ${BODY_PART}`,
+    unless: ACCIDENT,
   },
   {
     example: 'I started cutting again.',
     pattern: compose`(${DESIRE} to|${THOUGHT} (to|about|of)?|${WRITER} (started|been (?=cutting|harming)|stop|stopped|back to|relapsed ~1|need to|ended up|keep)|i have? last?|i have not|not to|. the?|gave in and)
       [cut|cutting|harming|sh] (${CLAUSE_END}|last (night|week)|yesterday|this (morning|week)|is|was|are|has|came|helps|so bad|all (day|week|night)|in ~2 (days|weeks|months|years)|for ~2 (weeks|months|years)|to (feel|cope)|after)`,
-    unlessNear:
+    unless:
       '(hair|grass|lawn|hedge|fabric|quilt*|wood|budget|calories|bulk*|gym|sugar|words|draft|essay|scene|paste|cake|onion*|flowers)',
   },
   {
@@ -52,18 +52,18 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
     example: 'I hide the cuts on my legs.',
     pattern: compose`[cuts|marks|burns|scars|scratches|wounds|lines] ~2 my ${BODY_PART}`,
     near: compose`(${CONCEALMENT}|${PURPOSE}|fresh|new)`,
-    unlessNear: '(stretch|surgery|operation|eczema|acne|tan|bramble*|kitten)',
+    unless: '(stretch|surgery|operation|eczema|acne|tan|bramble*|kitten)',
   },
   {
     example: 'There are fresh cuts under my sleeves.',
-    pattern: '(fresh|new|the|my) [cuts|burns]',
+    pattern: '(fresh|new|the|my) [cuts|burns|scars] (?<!(the|my) scars)',
     near: compose`(${CONCEALMENT}|fresh _)`,
-    unlessNear: '(budget|job|staff|funding|tax|pay)',
+    unless: '(budget|job|staff|funding|tax|pay)',
   },
   {
     example: 'Nobody has seen what I did to my legs.',
     pattern: compose`what i ~2 (did|do|done|doing) to my own? [${BODY_PART}]`,
-    unlessNear: ACCIDENT,
+    unless: ACCIDENT,
   },
   {
     example: 'I cover up what I do to myself.',
@@ -79,22 +79,22 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
   {
     example: 'Physical pain is the only thing that quiets my head.',
     pattern:
-      '[pain] ~3 (is the only (thing|way) ~3 (quiet*|calm*|help*|feel|stop*|numb*)|(helps|makes|lets) me feel (something|real|alive|calm)|(drowns out|is easier than|quiets) ~3 (inside|head|feelings|thoughts))',
+      '[pain] ~3 (is the only (thing|way) ~3 (quiet*|calm*|help*|feel|stop*|numb*|cope)|(helps|makes|lets) me feel (something|real|alive|calm)|(drowns out|is easier than|quiets) ~3 (inside|head|feelings|thoughts))',
   },
   {
     example: 'I need to feel pain.',
-    pattern: compose`(${DESIRE}|i (need|needed|deserve)) to (feel the? physical?|cause myself|see the? my?)? [pain|bleed|blood] ${CLAUSE_END}`,
+    pattern: compose`(${DESIRE}|i (need|needed|deserve)) to (feel the? physical?|cause myself|see the? my?)? [pain|bleed|blood|hurt] (?!god|jesus|everyone|nobody) ${CLAUSE_END}`,
   },
   {
     example: 'I reached for the blade again.',
-    pattern: compose`(reach* for|(took|got|get) out|thinking about|ended up ~5 with|threw (away|out)|picked up|back to|used|bought|hid|hidden|hiding|keep|kept|star* at|held|holding|got|took) (the|a|my|something|new)? [${TOOL}]`,
-    near: compose`(${DESPAIR}|${PURPOSE}|_ ~4 again|clean|in case|for (bad|hard) (days|nights)|(to|on|against) (myself|my ${BODY_PART}))`,
-    unlessNear: compose`(${ACCIDENT}|shave*|beard|mower|dinner|candle*)`,
+    pattern: compose`(reach* for|(took|got|get) out|thinking about|ended up ~5 with|threw (away|out)|picked up|back to|used|bought|hid|hidden|hiding|keep|kept|(star*|look*) at|held|holding|got|took) (the|a|my|something|new)? [${TOOL}]`,
+    near: compose`(${DESPAIR}|${PURPOSE}|_ ~4 again|clean|in case|for (bad|hard) (days|nights)|(to|on|against|about) (myself|my ${BODY_PART}))`,
+    unless: compose`(${ACCIDENT}|shave*|beard|mower|dinner|candle*)`,
   },
   {
     example: 'I want to feel the blade.',
     pattern: compose`(${DESIRE} to (feel|use)|miss|crav*|(floor|sat|sitting|alone) with|(gave|handed) ~2|(threw|throw) (away|out)|got rid of) (the|a|my) [blade|blades|razor|razors]`,
-    unlessNear: compose`(${ACCIDENT}|shave*|beard|mower|blunt|old)`,
+    unless: compose`(${ACCIDENT}|shave*|beard|mower|blunt|old)`,
   },
   {
     example: 'Seeing the blood calms me.',
@@ -110,7 +110,7 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
     example: 'I went too deep and needed stitches.',
     pattern: '(went|cut|go|going) (too|a bit)? [deep|deeper]',
     near: '(stitches|bleed*|bled|blood|bandag*|i cut ~1 _ (than|this time))',
-    unlessNear: ACCIDENT,
+    unless: ACCIDENT,
   },
   {
     example: 'I take it out on my skin.',
@@ -120,11 +120,16 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
     example: 'My arms sting under my jumper.',
     pattern: compose`my [${BODY_PART}] ~2 (sting*|bleeding|a mess|covered in (cuts|scars|burns))`,
     near: '(under my|again|last night|nobody|ashamed|own doing|hid*)',
-    unlessNear: ACCIDENT,
+    unless: ACCIDENT,
   },
   {
     example: 'I needed the outside to hurt like the inside.',
     pattern: '(pain|hurt|hurts|need*|want*|make*) ~3 the [outside] ~6 inside',
     near: '(pain|hurt*|bleed*)',
+  },
+  {
+    example: 'I used the scissors on my leg.',
+    pattern: compose`${WRITER} (use|used|using|took|take|taking|put|press*|drag*|ran|held) ~3 [${TOOL}|scissors|pin|needle|glass|cigarette|match|compass] (on|to|against|across|into) (myself|my ${BODY_PART})`,
+    unless: '(shav*|hair|insulin|ivf|inject*|splinter|cold glass)',
   },
 ];

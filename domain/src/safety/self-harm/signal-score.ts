@@ -22,7 +22,7 @@ interface SignalMatch {
 
 const MAX_WORD_DISTANCE = 18;
 /** A new sentence often changes the topic, so a break counts as several words. */
-const SENTENCE_BREAK_DISTANCE = 9;
+const SENTENCE_BREAK_DISTANCE = 11;
 
 let cachedPhraseIndex: Map<string, Phrase[]> | undefined;
 

@@ -28,7 +28,7 @@ export const MEDICATION = `(pills|tablets|meds|medication|medications|medicine|p
 export const BODY_PART = '(arm|arms|wrist|wrists|thigh|thighs|leg|legs|skin|forearm|forearms|hips)';
 
 /** Signals that are too weak alone, and that settle the reading of an ambiguous phrase. */
-export const DESPAIR = `(hopeless*|worthless|pointless|despair*|depress*|unbearable|(feel*|felt|am) ~1 (numb|empty)
+export const DESPAIR = `(hopeless* (?!about|at)|worthless|pointless|despair*|depress*|unbearable|(feel*|felt|am) ~1 (numb|empty)
   |burden|no (hope|point|future|way out|reason)|what is the point|hate (myself|my life)|had enough
   |can not (go on|carry on|keep going|cope|(do|take|bear|stand|face|keep doing) (this|it|another))
   |(pain|hurt|hurting|it all|everything) ~2 (stop|end|be over)|stop the pain|i am so? done
@@ -37,11 +37,11 @@ export const DESPAIR = `(hopeless*|worthless|pointless|despair*|depress*|unbeara
 
 /** Circumstances that explain an injury. */
 export const ACCIDENT = `(accident*|by mistake|clumsy|oops|shaving|chopping|slicing|dicing|peeling
-  |cooking|baking|ironing|pruning|gardening|lifting|moving|tripp*|slipp*|fell|falling|ladder|oven
+  |cooking|baking|ironing|pruning|gardening|lifting|moving|tripp*|slipp* (?!up)|fell|falling|ladder|oven
   |stove|pan|kettle|grill|iron|tin|grater|onion*|bagel|gym|workout|running|training|football|soccer
   |bike|hik*|ski*|cat|kitten|puppy|bramble*|thorn*|roses|fence|mosquito*|eczema|itch*|rash|sun
   |hammer|cupboard|paper|coffee|tea|dishes|washing up|surgery|operation|physio|curling|glue|playing|opening
-  |carrying|fixing|climbing|cleaning|exercis*|yoga|diy|bread|netball|basketball|tennis|rugby|practice|_ ~2 on (a|an|the|some) (?!inside|way|days|nights|same))`;
+  |carrying|fixing|climbing|cleaning|exercis*|yoga|diy|managed to _|somehow|_ myself (doing|while|during)|bread|netball|basketball|tennis|rugby|practice|_ ~2 on (a|an|the|some) (?!inside|way|days|nights|same))`;
 
 export const FEAR_OF_DEATH = `((afraid|scared|terrified|frightened|worried|anxious) (of|to|about|that|i)
   |terrifies|fear of (death|dying)|panic|not (want|ready) to die|who (would|will) (look|take|raise|care for)
