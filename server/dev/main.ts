@@ -54,7 +54,7 @@ async function main(): Promise<void> {
   const server = await createServer(dependencies, {
     rateLimits: { signInsPerMinute: SIGN_INS_PER_MINUTE },
   });
-  await registerDevRoutes(server, apple, modelState);
+  await registerDevRoutes(server, apple, textModel);
   await runServer(server, dependencies, { host: HOST || 'localhost', port: Number(PORT || 3000) });
   await apple.close();
 }
