@@ -8,7 +8,8 @@ const { result } = concurrently(
   [
     {
       name: 'server',
-      command: 'npm run dev --silent --workspace server',
+      // Not in watch mode, which would keep running after the server fails to start.
+      command: 'tsx server/dev/main.ts',
       env: { PORT: apiPort },
     },
     {

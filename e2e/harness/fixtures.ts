@@ -13,6 +13,7 @@ import {
 import { setModelFailing } from '../../mobile/dev/api/dev-endpoints';
 import { buildSampleJournal } from '../../mobile/dev/sample-journal/build-sample-journal';
 import { startApiServer } from './api-server';
+import { startBundleCache } from './bundle-cache';
 import { ConsoleMonitor } from './console-monitor';
 import { Device } from './device';
 import { TIME_ZONE } from './time-zone';
@@ -39,6 +40,7 @@ interface TestFixtures {
 
 interface WorkerFixtures {
   apiUrl: string;
+  appUrl: string;
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
@@ -52,6 +54,17 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     },
     { scope: 'worker', timeout: 90_000 },
   ],
+
+  appUrl: [
+    async ({}, use, { project }) => {
+      const bundleCache = await startBundleCache(String(project.use.baseURL));
+      await use(bundleCache.url);
+      bundleCache.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ appUrl }, use) => use(appUrl),
 
   userId: ({}, use) => use(`e2e-${randomUUID()}`),
 

@@ -27,7 +27,8 @@ async function writeOverview(page: Page, images: Buffer[], filePath: string): Pr
     (image) => `<img src="data:image/png;base64,${image.toString('base64')}">`,
   );
   await page.setContent(`
-    <body style="display: flex; align-items: start; gap: 12px; width: max-content; height: max-content; margin: 0; padding: 12px; background: gray">
+    <!doctype html>
+    <body style="display: flex; align-items: start; gap: 12px; width: max-content; margin: 0; padding: 12px; background: gray">
       ${imageTags.join('')}
     </body>`);
   await page.locator('body').screenshot({ path: filePath, scale: 'css' });

@@ -14,7 +14,6 @@ const config: ExpoConfig = {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
-  web: { favicon: productionConfig.icon },
 };
 
 export default config;
