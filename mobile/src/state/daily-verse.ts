@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '@faith-journal/domain/calendar/local-date';
 import { REPEAT_WINDOW_DAYS } from '@faith-journal/domain/entries/recommendation';
-import { chooseDailyPassage } from '@faith-journal/domain/passages/choose-daily-passage';
-import { getWeekStartDate, summarizeWeek } from '@faith-journal/domain/verses/summarize-week';
+import { chooseWeekPassage } from '@faith-journal/domain/verses/choose-week-passage';
+import { getWeekStartDate } from '@faith-journal/domain/verses/summarize-week';
 import type { VerseRef } from '@faith-journal/domain/bible/verse-ref';
 import type { Account } from './account';
 import { listEntriesInRange } from './entry-queries';
@@ -35,7 +35,7 @@ export function ensureFallbackDailyVerse(account: Account, localDate: LocalDate)
   const recentRefs = Array.from({ length: REPEAT_WINDOW_DAYS }, (_, dayIndex) =>
     getDailyRef(account, addDays(localDate, -1 - dayIndex)),
   ).filter((ref) => ref !== null);
-  const ref = chooseDailyPassage(summarizeWeek(weekEntries), localDate, recentRefs);
+  const ref = chooseWeekPassage(weekEntries, localDate, recentRefs);
   fallbackDailyVerse.setValue({ localDate, ref });
   account.notifyChange();
 }
