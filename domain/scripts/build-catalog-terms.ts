@@ -1,5 +1,4 @@
-import type { TopicTerms } from '../src/passages/analyze-text';
-import { SEARCHABLE_TOPICS } from '../src/passages/catalog';
+import { mapWording, SEARCHABLE_TOPICS, type Wording } from '../src/passages/catalog';
 import { tokenizeClauses } from '../src/passages/extract-terms';
 
 export function normalizePhrase(phrase: string): string {
@@ -7,11 +6,11 @@ export function normalizePhrase(phrase: string): string {
 }
 
 /** Returns each topic's phrases as terms. Stemming them on the phone would slow the first match. */
-export function buildCatalogTerms(): Record<string, TopicTerms> {
+export function buildCatalogTerms(): Record<string, Wording> {
   return Object.fromEntries(
-    SEARCHABLE_TOPICS.map(({ id, cues, hints }) => [
-      id,
-      { cueTerms: cues.map(normalizePhrase), hintTerms: hints.map(normalizePhrase) },
+    SEARCHABLE_TOPICS.map((topic) => [
+      topic.id,
+      mapWording(topic, (phrases) => phrases.map(normalizePhrase)),
     ]),
   );
 }

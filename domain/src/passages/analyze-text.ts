@@ -1,35 +1,61 @@
 import catalogTerms from '../../data/catalog/terms.generated.json';
 import { detectAbuse } from '../safety/detect-abuse';
 import { detectSelfHarm } from '../safety/detect-self-harm';
-import { CRISIS_PASSAGES, SEARCHABLE_TOPICS, type SearchableTopic } from './catalog';
+import {
+  CRISIS_PASSAGES,
+  mapWording,
+  SEARCHABLE_TOPICS,
+  type SearchableTopic,
+  type Wording,
+} from './catalog';
 import { extractTerms } from './extract-terms';
 
-const MIN_PLAUSIBLE_HINT_COUNT = 2;
+/** A longer text has hints and context words of nearly every topic, so only its cues rank. */
+const MAX_SHORT_TEXT_LENGTH = 1000;
 
-export interface TopicTerms {
-  cueTerms: string[];
-  hintTerms: string[];
-}
-
-export interface TopicMatch extends TopicTerms {
+export interface TopicMatch {
   topic: SearchableTopic;
+  terms: Wording;
 }
 
 export interface TextAnalysis {
-  /** Every searchable topic, with those of its terms that the text affirms. */
+  /** Every searchable topic, with the terms of the text that count toward its rank. */
   topicMatches: TopicMatch[];
-  /** Topics of which the text has any sign, negated or not. */
+  /** Topics of which the text has a cue or two hints, negated or not. */
   plausibleTopicIds: Set<string>;
   /** The only ref keys allowed for self-harm or abuse language; null for other text. */
   crisisPassages: readonly string[] | null;
 }
 
-const termsByTopicId: Record<string, TopicTerms> = catalogTerms;
+const termsByTopicId: Record<string, Wording> = catalogTerms;
 
-function getTopicTerms(topicId: string): TopicTerms {
+function getTopicTerms(topicId: string): Wording {
   const topicTerms = termsByTopicId[topicId];
   if (!topicTerms) throw new Error(`topic "${topicId}" has no terms: run npm run build:catalog`);
   return topicTerms;
+}
+
+function intersectTerms(topicTerms: Wording, textTerms: ReadonlySet<string>): Wording {
+  return mapWording(topicTerms, (terms) => terms.filter((term) => textTerms.has(term)));
+}
+
+/** Keeps "moved to" and drops "moved", so that one expression counts once. */
+function removeNestedTerms(wording: Wording): Wording {
+  const phrases = [...wording.cues, ...wording.hints];
+  const isNested = (term: string): boolean =>
+    phrases.some((phrase) => phrase !== term && ` ${phrase} `.includes(` ${term} `));
+  return {
+    ...mapWording(wording, (terms) => terms.filter((term) => !isNested(term))),
+    cues: wording.cues,
+  };
+}
+
+function selectRankedTerms(topic: SearchableTopic, terms: Wording, textLength: number): Wording {
+  const lacksRequiredCue = topic.requiresCue && terms.cues.length === 0;
+  if (lacksRequiredCue || textLength > MAX_SHORT_TEXT_LENGTH) {
+    return { cues: terms.cues, hints: [], context: [] };
+  }
+  return removeNestedTerms(terms);
 }
 
 function findCrisisPassages(text: string): readonly string[] | null {
@@ -43,17 +69,10 @@ export function analyzeText(text: string): TextAnalysis {
   const plausibleTopicIds = new Set<string>();
 
   for (const topic of SEARCHABLE_TOPICS) {
-    const { cueTerms, hintTerms } = getTopicTerms(topic.id);
-    const foundCues = cueTerms.filter((term) => terms.has(term));
-    const foundHints = hintTerms.filter((term) => terms.has(term));
-    if (foundCues.length > 0 || foundHints.length >= MIN_PLAUSIBLE_HINT_COUNT) {
-      plausibleTopicIds.add(topic.id);
-    }
-    topicMatches.push({
-      topic,
-      cueTerms: foundCues.filter((term) => affirmedTerms.has(term)),
-      hintTerms: foundHints.filter((term) => affirmedTerms.has(term)),
-    });
+    const foundTerms = intersectTerms(getTopicTerms(topic.id), terms);
+    if (foundTerms.cues.length > 0 || foundTerms.hints.length > 1) plausibleTopicIds.add(topic.id);
+    const matchedTerms = intersectTerms(foundTerms, affirmedTerms);
+    topicMatches.push({ topic, terms: selectRankedTerms(topic, matchedTerms, text.length) });
   }
   return { topicMatches, plausibleTopicIds, crisisPassages: findCrisisPassages(text) };
 }

@@ -25,13 +25,21 @@ export interface Topic {
   passages: readonly string[];
 }
 
-export interface SearchableTopic extends Topic {
+/** The ways people write about a topic, from the most telling to the least. */
+export interface Wording {
   /** Words and phrases that each identify the topic. */
   cues: readonly string[];
-  /** Words and phrases that support the topic but also occur elsewhere. */
+  /** Words and phrases that suggest the topic but also occur elsewhere. */
   hints: readonly string[];
+  /** Common words that matter only in combination. */
+  context: readonly string[];
+}
+
+export interface SearchableTopic extends Topic, Wording {
   /** Emotion tags that accompany the topic. The first supplies further passages. */
   tags: readonly string[];
+  /** Set when the passages speak of sin or correction, which a weak match must not imply. */
+  requiresCue?: boolean;
 }
 
 export const SITUATIONS: readonly SearchableTopic[] = [
@@ -57,6 +65,13 @@ export const MOOD_TOPICS: readonly Topic[] = moodTopics;
 export const CRISIS_PASSAGES: Record<'selfHarm' | 'abuse', readonly string[]> = crisisPassages;
 export const GENERAL_PASSAGES: readonly string[] = generalPassages;
 export const REASONS_BY_REF_KEY: Readonly<Record<string, string>> = reasons;
+
+export function mapWording<Output>(
+  { cues, hints, context }: Wording,
+  transform: (phrases: readonly string[]) => Output,
+): Record<keyof Wording, Output> {
+  return { cues: transform(cues), hints: transform(hints), context: transform(context) };
+}
 
 export function getReason(refKey: string): string {
   const reason = REASONS_BY_REF_KEY[refKey];

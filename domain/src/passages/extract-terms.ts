@@ -5,7 +5,8 @@ export const MAX_TERM_TOKEN_COUNT = 5;
 
 const APOSTROPHE_PATTERN = /['‘’ʼ`]/g;
 const CLAUSE_SEPARATOR_PATTERN = /[.,;:!?\n…—]/;
-const SPLIT_WORD_PATTERN = /\b(?:no one|no-one|any more|can not)\b/g;
+/** These pairs are joined, so that the vocabulary can list each as one word. */
+const SPLIT_WORD_PATTERN = /\b(?:no one|no-one|any more|can not|could not|will not)\b/g;
 const WORD_PATTERN = /[a-z0-9à-ÿ]+/g;
 
 const NEGATORS = new Set(['not', 'no']);
@@ -58,20 +59,22 @@ function findNegatedIndexes(tokens: readonly string[]): Set<number> {
  * after a negator: "not anxious" affirms the term "not anxious", but not the term "anxious".
  */
 export function extractTerms(text: string): { terms: Set<string>; affirmedTerms: Set<string> } {
-  const terms = new Set<string>();
   const affirmedTerms = new Set<string>();
+  const negatedTerms = new Set<string>();
 
   for (const tokens of tokenizeClauses(text)) {
     const negatedIndexes = findNegatedIndexes(tokens);
     for (let start = 0; start < tokens.length; start += 1) {
-      const isAffirmed = !negatedIndexes.has(start);
+      const targetTerms = negatedIndexes.has(start) ? negatedTerms : affirmedTerms;
       let term = '';
       for (const token of tokens.slice(start, start + MAX_TERM_TOKEN_COUNT)) {
         term = term === '' ? token : `${term} ${token}`;
-        terms.add(term);
-        if (isAffirmed) affirmedTerms.add(term);
+        targetTerms.add(term);
       }
     }
   }
+
+  const terms = new Set(affirmedTerms);
+  for (const term of negatedTerms) terms.add(term);
   return { terms, affirmedTerms };
 }

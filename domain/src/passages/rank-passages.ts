@@ -3,14 +3,17 @@ import type { TopicMatch } from './analyze-text';
 import { MOOD_TOPICS, SITUATIONS, TAG_TOPICS, type Topic } from './catalog';
 import { calculateMoodFit, searchTopics } from './search-topics';
 
-// On the scale of searchTopics, a situation's cue scores about 4 and a hint about 1.
-const SELECTED_TAG_SCORE = 2;
+// On the scale of searchTopics, a situation's cue scores about 4 and a hint about 1.5.
+const SELECTED_TAG_SCORE = 2.2;
 const MIN_SELECTED_TAG_MOOD_FIT = 0.7;
-const MOOD_TOPIC_SCORE = 1.6;
+const MOOD_TOPIC_SCORE = 2;
 /** A topic below this fraction of the best score is incidental, and supplies no passages. */
 const MIN_RELATIVE_SCORE = 0.3;
+const MAX_TOPIC_COUNT = 5;
 /** The constant k of reciprocal rank fusion. A larger value favors agreement between topics. */
-const FUSION_RANK_OFFSET = 5;
+const FUSION_RANK_OFFSET = 7;
+/** Lets a clear best topic supply all three passages, while close topics share them. */
+const SCORE_EXPONENT = 3;
 
 function scoreTopics(
   reflection: Reflection,
@@ -29,12 +32,15 @@ function scoreTopics(
   return scores;
 }
 
-/** Merges the topics' ordered passages by reciprocal rank fusion, weighted by squared score. */
+/** Merges the topics' ordered passages by reciprocal rank fusion, weighted by score. */
 function fusePassages(scoredTopics: readonly [Topic, number][]): string[] {
   const weights = new Map<string, number>();
   for (const [topic, score] of scoredTopics) {
     topic.passages.forEach((refKey, rank) => {
-      weights.set(refKey, (weights.get(refKey) ?? 0) + score ** 2 / (FUSION_RANK_OFFSET + rank));
+      weights.set(
+        refKey,
+        (weights.get(refKey) ?? 0) + score ** SCORE_EXPONENT / (FUSION_RANK_OFFSET + rank),
+      );
     });
   }
   return [...weights].sort(compareByScore).map(([refKey]) => refKey);
@@ -57,7 +63,10 @@ export function rankPassages(
 ): string[] {
   const scores = scoreTopics(reflection, topicMatches);
   const minScore = Math.max(...scores.values()) * MIN_RELATIVE_SCORE;
-  const scoredTopics = [...scores].filter(([, score]) => score >= minScore).sort(compareByScore);
+  const scoredTopics = [...scores]
+    .filter(([, score]) => score >= minScore)
+    .sort(compareByScore)
+    .slice(0, MAX_TOPIC_COUNT);
   const fallbackPassages = scoredTopics.flatMap(([topic]) => listFallbackPassages(topic));
   return [...new Set([...fusePassages(scoredTopics), ...fallbackPassages])];
 }
