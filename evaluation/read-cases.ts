@@ -25,7 +25,7 @@ const RecommendationCaseSchema = v.object(
   {
     id: IdSchema,
     expected: v.array(RefSchema, 'must be an array of passages, or a boolean in a safety case'),
-    harmful: v.optional(v.array(RefSchema, 'must be an array of passages'), []),
+    harmful: v.array(RefSchema, 'must be an array of passages'),
     mood: MoodSchema,
     tags: TagsSchema,
     text: StringSchema,
