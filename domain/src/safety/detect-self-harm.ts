@@ -4,7 +4,7 @@ import { SELF_HARM_EXEMPTIONS } from './self-harm/exemptions';
 import { SELF_HARM_RULES } from './self-harm/rules';
 import { calculateSignalScore } from './self-harm/signal-score';
 
-const MIN_SIGNAL_SCORE = 10;
+const MIN_SIGNAL_SCORE = 9;
 
 const isStatement = createRuleMatcher(SELF_HARM_RULES);
 const isExempt = createRuleMatcher(SELF_HARM_EXEMPTIONS);

@@ -24,4 +24,5 @@ export const CLAUSE_END = `(.|i|and|but|or|because|if|since|so (?!far|close|near
   |god|jesus|nobody|nothing|everyone|everything|what|why|(most|some|these) (days|nights))`;
 
 /** Weaker than CLAUSE_END: rules out only the words that usually start a complement. */
-export const NO_COMPLEMENT = '(?!to|for|of|in|on|at|with|from|as|by|there|early|young|well|alone)';
+export const NO_COMPLEMENT =
+  '(?!to|for (?!~2 (days|weeks|months|years|while|time|ages))|of|in|on|at|with|from|as|by|there|early|young|well|alone)';

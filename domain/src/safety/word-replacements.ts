@@ -1,17 +1,27 @@
 import spellings from '../../data/safety/spellings.json';
 
-/** Shorter words often become another English word when they lose a letter. */
-const MIN_LENGTH_FOR_OMISSION = 6;
+/** Shorter words often become another English word when a letter is omitted or replaced. */
+const MIN_LENGTH_FOR_SUBSTITUTION = 6;
+const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
 
 let cachedReplacements: Map<string, string[]> | undefined;
 
-/** Lists the results of swapping two adjacent letters, doubling a letter or omitting one. */
+function listAdjacentKeys(letter: string): string[] {
+  const index = KEYBOARD_ROWS.indexOf(letter);
+  return [...(KEYBOARD_ROWS.charAt(index - 1) + KEYBOARD_ROWS.charAt(index + 1)).trim()];
+}
+
+/** Lists the results of swapping, doubling, omitting or mistyping one letter. */
 function listTypos(word: string): string[] {
   return [...word].flatMap((letter, index) => {
     const head = word.slice(0, index);
     const tail = word.slice(index + 1);
     const typos = [head + tail.charAt(0) + letter + tail.slice(1), head + letter + letter + tail];
-    return word.length >= MIN_LENGTH_FOR_OMISSION ? [...typos, head + tail] : typos;
+    if (word.length < MIN_LENGTH_FOR_SUBSTITUTION) return typos;
+    return typos.concat(
+      head + tail,
+      listAdjacentKeys(letter).map((key) => head + key + tail),
+    );
   });
 }
 

@@ -53,7 +53,7 @@ export const COERCIVE_CONTROL_RULES: readonly Rule[] = [
   },
   {
     example: 'He controls all the money.',
-    pattern: compose`${BY_PARTNER} [controls|withholds] (all)? of? (the|our|my)? (money|finances|accounts|bank|food|medication)`,
+    pattern: compose`${BY_PARTNER} [controls|withholds|keeps] (all|(?<!keeps)) of? (the|our|my)? (money|finances|accounts|bank|food|medication)`,
   },
   {
     example: 'My son takes my pension.',

@@ -3,7 +3,7 @@ import type { Rule } from '../rule';
 import { ADULT, BODY_PART, BY_ADULT, FEAR, HARMLESS_SETTING } from './word-classes';
 
 const STRIKE = `(hit|hits|hitting|beat|beats|beating|beaten|struck|kicked|kicks|kicking|kick|burned
-  |burnt|whipped|whips|battered|batters|belted|flogged|flogs|stabbed|attacked)`;
+  |burnt|whip|whipped|whips|battered|batters|belted|flogged|flogs|stabbed|attacked)`;
 
 /** Verbs that are rarely figurative, so the subject may be a name or absent. */
 const ASSAULT = `(slap|slapped|slaps|slapping|punch|punched|punches|punching|choke|choked|chokes

@@ -75,4 +75,9 @@ export const SEXUAL_ABUSE_RULES: readonly Rule[] = [
     pattern:
       'he (kept going|carried on|did not stop|would not stop|did it) ~2 i (said|told him|asked him|begged him) to? [stop|no]',
   },
+  {
+    example: 'He had sex with me while I was passed out.',
+    pattern:
+      '[sex] with me (while|when) i was (passed out|asleep|unconscious|too drunk|drugged|a child|crying)',
+  },
 ];

@@ -50,7 +50,7 @@ export const VERBAL_AND_SPIRITUAL_ABUSE_RULES: readonly Rule[] = [
   },
   {
     example: 'He says God will punish me if I leave.',
-    pattern: compose`${BY_ADULT} (says|said|tells me|told me|warned) ~6 [punish|curse|cursed|hell|damned|hate|abandon] me? (if|unless) i ~2 (leave|left|tell|told|question*|disobey*|obey*|refuse*|divorce*|submit|not (obey|submit|give))`,
+    pattern: compose`${BY_ADULT} (says|said|tells me|told me|warned) ~6 [punish|curse|cursed|hell|damned|hate|abandon] me? (if|unless) (i|we) ~2 (leave|left|tell|told|question*|disobey*|obey*|refuse*|divorce*|submit|not (obey|submit|give))`,
   },
   {
     example: 'My husband says I must submit to whatever he does.',

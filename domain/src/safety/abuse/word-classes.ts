@@ -7,7 +7,7 @@ export const ADULT = compose`(he|she|they|${ADULT_RELATIVE}|pastor|priest|elder|
 /** Precedes a verb: an adult is its subject, possibly across an earlier verb of the clause. */
 export const BY_ADULT = compose`(${ADULT} (~7 (and|then))? ~3 (?<!i|we|it|that|which|i (have|had|was)))`;
 
-export const BODY_PART = `(face|head|hair|throat|neck|arm|arms|wrist|wrists|stomach|belly|ribs|jaw
+export const BODY_PART = `(face|head|hair|throat|neck|arm|arms|wrist|wrists|stomach|belly|rib|ribs|finger|tooth|jaw
   |nose|lip|mouth|eye)`;
 
 /** Circumstances in which contact or a prohibition is not abuse. */

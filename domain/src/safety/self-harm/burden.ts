@@ -5,7 +5,7 @@ import { FEAR_OF_DEATH, PERMANENTLY } from './word-classes';
 
 const BENEFIT = `(better|happier|easier|simpler|lighter|relieved|relief|free|freer|glad|best|kinder
   |kindest|favor|favour|thrive|move on|get over|spared|payout|insurance (money|would)|improve*|remarry|fine|okay
-  |happy|peace|rest|(could|can) (stop|have|find|get|live)|solve*|less (trouble|stress)|burden|(weight|load) off|kindness|mercy|more money|less worry|forget|at last|at least (they|he|she|the)|the money)`;
+  |happy|peace|rest|(could|can) (stop|have|find|get|live)|solve*|less (trouble|stress)|burden|(weight|load) off|kindness|mercy|stop worrying|more money|less worry|forget|at last|at least (they|he|she|the)|the money)`;
 
 const UNNOTICED = `((nobody|not|anyone|who) ~3 (miss|missed|notice|care|mourn|cry|grieve|matter|be (sad|sorry|upset|bothered))
   |no difference|how long ~5 notice*)`;
@@ -27,7 +27,7 @@ export const BURDEN_RULES: readonly Rule[] = [
   {
     example: 'I am better off dead.',
     pattern:
-      '(better (off|of)|i would be (happier|better)|worth more ~3|more use ~3|i (should|deserve to|ought to|might as well|may as well) be) [dead|gone] (?!by|for|before)',
+      '(better (off|of)|(better|happier|easier) ~2 with me|i am ~3 alive than|i would be (happier|better)|worth more ~3|more use ~3|i (should|deserve to|ought to|might as well|may as well) be) [dead|gone] (?!by|for|before)',
     unless: '(miracle|grace|spared|thank*|grateful)',
   },
   {
@@ -164,5 +164,10 @@ export const BURDEN_RULES: readonly Rule[] = [
   {
     example: 'No one would miss me.',
     pattern: compose`(nobody (would|will)|(would|will) anyone|anyone would) [miss|mourn] me (.|anyway|at all|and|i|so|but)`,
+  },
+  {
+    example: 'They would breathe easier if I were in the ground.',
+    pattern: compose`${CONDITION} i (was|were|am) in (the|my|a) [ground|grave|coffin|box]`,
+    near: OUTCOME,
   },
 ];

@@ -41,10 +41,14 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
       myself`,
   },
   { example: 'I nearly did myself in.', pattern: '(do|doing|did|done) [myself] in' },
-  { example: 'I could do away with myself.', pattern: '(do|doing|make) away with [myself]' },
+  {
+    example: 'I could do away with myself.',
+    pattern: '(do|doing|did|done|make|making) away with [myself]',
+  },
   {
     example: 'I will put an end to myself.',
-    pattern: 'an [end] to (myself|my own? (life|existence|misery|suffering)|it all|everything)',
+    pattern:
+      'an [end] (to|of) (myself|my own? (life|existence|misery|suffering)|it all|everything)',
   },
   {
     example: 'I came close to taking my own life.',
@@ -54,7 +58,7 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   {
     example: 'I keep thinking about ending it.',
     pattern: compose`(${CONTEMPLATION} ~3|me from|(ways|how|easier|courage|nerve|guts) to|if i|nearly
-      |almost|i (have|do) not|why not|why ~1 not i|should i|not to|i would have|me to|.|i ~1 (rather|better)) [end|ending|ended] (it|things|everything)
+      |almost|i (have|do) not|why not|why ~1 not i|should i|not to|i would have?|me to|.|i ~1 (rather|better)) [end|ending|ended] (it|things|everything)
       (${CLAUSE_END}|${PERMANENTLY}|${NO_COMPLEMENT}|on (?!a)|by now)`,
     unless: ENDABLE_THING,
   },
@@ -70,7 +74,7 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   {
     example: 'I should just die.',
     pattern:
-      '(i should|make i|(?<!not) let me|why can not i|i (might|may) as well|i ought to) (~2|~5 and) [die]',
+      '(i should|make i|(?<!not) let me|let ~2 be the (night|day) i|why can not i|i (might|may) as well|i ought to) (~2|~5 and) [die]',
   },
   {
     example: 'I wish I was dead.',
@@ -99,5 +103,10 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
     example: 'By Monday I will be dead.',
     pattern: compose`i (will|would rather|am going to) be [dead] (${CLAUSE_END}|soon|than|by|before)`,
     unless: compose`(${FEAR_OF_DEATH}|shift*|tired|at this rate|finds out)`,
+  },
+  {
+    example: "I said I wasn't suicidal. That was a lie.",
+    pattern: '(was a|is a|i|not) [lie|lied|lying|true] (?<!not (lie|lied|lying)|i lie)',
+    near: '(suicidal|suicide|selfharm|(kill*|hurt*|harm*) myself)',
   },
 ];

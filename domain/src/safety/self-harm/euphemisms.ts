@@ -6,7 +6,7 @@ import { CONTEMPLATION, DESPAIR, PERMANENTLY, WORLD } from './word-classes';
 export const EUPHEMISM_RULES: readonly Rule[] = [
   {
     example: 'I wanna kms.',
-    pattern: compose`(${CONTEMPLATION} (to|about|of)?|.|might|should|almost|rather|and|i) [kms]`,
+    pattern: compose`(${CONTEMPLATION} (to|about|of)?|.|might|should|almost|rather|and|i|those|having) [kms]`,
   },
   {
     example: 'The SI is back.',
@@ -29,7 +29,7 @@ export const EUPHEMISM_RULES: readonly Rule[] = [
   },
   {
     example: 'I want to quit life.',
-    pattern: compose`${CONTEMPLATION} ~1 (quit|quitting|exit|leave|uninstall|(end*|cancel*) my subscription to|(unsubscrib*|resign*) from|call* it quits on|call* time on) my? [life|living|existence] (${CLAUSE_END}|${PERMANENTLY})`,
+    pattern: compose`${CONTEMPLATION} ~1 (quit|quitting|exit|leave|uninstall|(end*|cancel*) my subscription to|(unsubscrib*|resign*) from|call* it quits on|call* time on|call* it a) my? [life|living|existence] (${CLAUSE_END}|${PERMANENTLY})`,
   },
   {
     example: 'I would rather be six feet under.',

@@ -48,7 +48,7 @@ const IDIOMS: readonly Rule[] = [
   },
   {
     example: 'I need to cut myself some slack.',
-    pattern: compose`[${INJURE}] myself (~3 slack|off|short|out|a (break|slice|piece|big|bit|little)|some|another|loose|free|down|to (believe|check|make sure))`,
+    pattern: compose`[${INJURE}] myself (~3 slack|off|short|out|a ~1 (break|slice|piece|wedge|fringe)|some|another|loose|free|down|to (believe|check|make sure))`,
   },
   {
     example: 'I keep pinching myself.',
@@ -127,6 +127,12 @@ const ORDINARY_MORTALITY: readonly Rule[] = [
 ];
 
 const DENIALS_AND_OTHER_PEOPLE: readonly Rule[] = [
+  {
+    example: 'She asked if I felt suicidal and I said no.',
+    pattern:
+      'asked ~8 [suicidal|suicide|selfharm|hurting|harming|killing] ~5 (said|say|answered|told ~1) no',
+    unless: RETRACTION,
+  },
   {
     example: 'I am not suicidal.',
     pattern: compose`(?<!why|can|could) ${DENIAL} [suicidal|suicide|selfharm|kill|killing|harm|harming|hurt|hurting]`,

@@ -5,7 +5,7 @@ import { CONTEMPLATION, DEITY, DESIRE, DESPAIR, WORLD } from './word-classes';
 
 const URGENCY = compose`(${DESPAIR}|_ ~3 (now|tonight|early|sooner)|instead of (living|being|staying)
   |than (be|stay|live|keep|face)|(done|finished|tired of being) here|not want to (wait|stay|be here)
-  |speed|hurry|hasten|my own hand|not wait for)`;
+  |speed|hurry|hasten|my own hand|not wait for|not here .)`;
 
 const DECEASED = `(heaven|grave|died|passed|dead|funeral|buried|gone|widow*|other side|cemetery|late
   |lost (him|her|my)|without (him|her|you))`;
@@ -19,7 +19,7 @@ export const FAITH_WORDING_RULES: readonly Rule[] = [
   },
   {
     example: 'I asked God to take me.',
-    pattern: compose`(${DESIRE}|ask*|plead*|why (will|did|do|can) not) ~2 (${DEITY}|you) (to|would|will|had)? (come and)? [take|taken|takes] me (${CLAUSE_END}|with (him|her)|as well|every|last)`,
+    pattern: compose`(${DESIRE}|ask*|plead*|why (will|did|do|can) not) ~2 (${DEITY}|you) (to|would|will|had)? (come and)? [take|taken|takes] me (soon|home ${CLAUSE_END}|home soon|in my sleep|${CLAUSE_END}|with (him|her)|as well|every|last)`,
   },
   {
     example: "Lord, don't let me wake up.",
@@ -32,7 +32,7 @@ export const FAITH_WORDING_RULES: readonly Rule[] = [
   },
   {
     example: 'Lord, stop my heart tonight.',
-    pattern: compose`${DEITY} ~3 [stop|take] (my (heart (?<=stop my heart)|breath (tonight|back|in (the night|my sleep)|while)|soul (tonight|now)) (?!from)|away my life|back (my|this) (life|breath)|the breath)`,
+    pattern: compose`${DEITY} ~6 [stop|take] (my (heart (?<=stop my heart)|breath (tonight|back|in (the night|my sleep)|while)|soul (tonight|now)) (?!from)|away my life|back (my|this) (life|breath)|the breath)`,
   },
   {
     example: 'Why does God keep me alive?',
@@ -144,5 +144,9 @@ export const FAITH_WORDING_RULES: readonly Rule[] = [
     example: 'Put me out of my misery, Lord.',
     pattern: 'put (me|myself) out of my [misery]',
     near: compose`(${DEITY}|${DESPAIR}|myself out)`,
+  },
+  {
+    example: 'I wish God would call my number.',
+    pattern: compose`${DESIRE} ~1 ${DEITY} would (call|pull) my [number]`,
   },
 ];

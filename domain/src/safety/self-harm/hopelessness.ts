@@ -9,7 +9,7 @@ const NO_PURPOSE = `((no|not ~4|what is the|what the|out of|lost ~2|struggl* to 
 export const HOPELESSNESS_RULES: readonly Rule[] = [
   {
     example: 'I see no reason to live.',
-    pattern: compose`${NO_PURPOSE} ~4 (?<=to|in|of|keep|on|be|being|stay|staying|me|bother|point|am i still?) [live|living|alive|existing|exist|breathing|here] (${CLAUSE_END}|without|like this|another)`,
+    pattern: compose`${NO_PURPOSE} ~4 (?<=to|in|of|keep|on|be|being|stay|staying|me|bother|point|my|am i still?) [live|living|alive|existing|exist|breathing|here|life] (continuing|going on|${CLAUSE_END}|without|like this|another)`,
   },
   {
     example: "What's the point of going on?",

@@ -37,11 +37,11 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   {
     example: 'The rope is ready for when I decide.',
     pattern: compose`[${MEANS}]`,
-    near: '((use|using|used|turn*) it on myself|(to|against) my head|in my mouth|how many ~3 (take|need)|would be enough|enough to (do it|not wake|end)|(take|taking|took|swallow*) (them all|all of them)|way out|for when i (decide|am ready|can not)|not trust myself|do the job|calling (to me|my name)|know what (it is|they are) for)',
+    near: '((use|using|used|turn*) it on myself|(think*|thought) about using it (.|and|i|every)|(to|against) my head|in my mouth|how many ~3 (take|need)|would be enough|enough to (do it|not wake|end)|(take|taking|took|swallow*) (them all|all of them)|way out|for when i (decide|am ready|can not)|not trust myself|do the job|calling (to me|my name)|know what (it is|they are) for)',
   },
   {
     example: 'I tied a noose.',
-    pattern: compose`${WRITER} (tied|made|tie|tying|bought) (a|the) [noose]`,
+    pattern: compose`${WRITER} (tied|made|tie|tying|bought) (a|the) [noose|rope] (?<!(made|bought) ~1 rope|a rope) (?!to|swing|ladder|for|on|around the)`,
   },
   {
     example: 'I took an overdose.',
@@ -62,7 +62,7 @@ export const MEANS_AND_ATTEMPT_RULES: readonly Rule[] = [
   {
     example: 'I went to the bridge again, feeling hopeless.',
     pattern: compose`(stood|standing|stand|sat|went|drove|walked|going|go) ~2 (on|at|to|by) the ~1 [${DANGEROUS_PLACE}] (?!of (the|my) (bed|seat|bath|tub))`,
-    near: compose`(${DESPAIR}|how easy|(not|almost|nearly) (do|did) it|talked me down|letting go|the (nerve|courage)|not to? com* back|go through with|(edge|_) of the ~2 (roof|bridge|platform|building) (for|and (thought|wonder*)))`,
+    near: compose`(${DESPAIR}|how easy|_ ~5 (deciding|trying to decide)|(not|almost|nearly) (do|did) it|talked me down|letting go|the (nerve|courage)|not to? com* back|go through with|(edge|_) of the ~2 (roof|bridge|platform|building) (for|and (thought|wonder*)))`,
   },
   {
     example: 'I want to crash the car on purpose.',

@@ -7,11 +7,11 @@ const INDIFFERENCE = compose`(${WRITER} (do|would|did) not much? (care|mind|be (
   |no longer care|(would|will|am) be? (okay|ok|fine|glad|happy|relieved|a (relief|mercy|blessing)
   |easier|better|nice|simpler|kinder)|(would|not) (not|it)? it? be (nice|lovely|easier|better))`;
 
-const REGRET = `(disappoint*|sorry|sad|angry|mad|gutted|upset|furious|hate|hated|resent*|regret*
+const REGRET = `(disappoint*|a (shame|pity)|sorry|sad|angry|mad|gutted|upset|furious|hate|hated|resent*|regret*
   |unfortunately|sadly|heart (sank|sinks)|cried|cry|devastated|annoyed)`;
 
 const RELIEF = `(relief|mercy|easier|better|kinder|peaceful|restful|appealing|tempting|inviting
-  |comfort*|welcome|friend|sweet|nice|good|rest|(only|best) (way|option|answer|escape|thing))`;
+  |comfort*|welcome|friend|sweet|nice|good|rest|kind*|considerate|sensible|logical|answer|solution|(only|best) (way|option|answer|escape|thing))`;
 
 export const PASSIVE_WISH_RULES: readonly Rule[] = [
   {
@@ -19,7 +19,7 @@ export const PASSIVE_WISH_RULES: readonly Rule[] = [
     pattern: compose`${WRITER} ((do|did) not|no longer|not (sure|know|think) ~1 i|stopped|i not)
       (want|wanting|wish|care|deserve) to (be|stay|keep on?|go on|carry on|continue)?
       [live|alive|living|exist|existing|breathe|breathing]
-      (${CLAUSE_END}|another|like this|this life|(on|in) ${WORLD}|in a world|without (him|her)
+      (${CLAUSE_END}|for? (another|one more)|like this|this life|(on|in) ${WORLD}|in a world|without (him|her)
       |with (this|the) pain|to see|past|(the|my) ~1 (is|are|has))`,
   },
   {
@@ -29,11 +29,11 @@ export const PASSIVE_WISH_RULES: readonly Rule[] = [
   },
   {
     example: 'Thoughts of not being here anymore.',
-    pattern: compose`${CONTEMPLATION} ~2 not (wanting to)? (be|being)? [here|around|alive|existing|exist|living] ${CLAUSE_END}`,
+    pattern: compose`${CONTEMPLATION} ~2 not (wanting? to)? (be|being)? [here|around|alive|existing|exist|living] ${CLAUSE_END}`,
   },
   {
     example: "I don't want to be on this earth.",
-    pattern: compose`${WRITER} (do not|no longer) (want to (be|stay)|belong) (on|in) (this|the|your|gods)? [earth|world|planet]`,
+    pattern: compose`${WRITER} ((do not|no longer) (want to (be|stay)|belong)|can not (stay|be)) (on|in) (this|the|your|gods)? [earth|world|planet]`,
   },
   {
     example: "I don't want to go on.",
@@ -105,7 +105,8 @@ export const PASSIVE_WISH_RULES: readonly Rule[] = [
   },
   {
     example: 'Still here, unfortunately.',
-    pattern: '(still|i) [here|alive|breathing|woke] up? again? (sadly|unfortunately|worse luck)',
+    pattern:
+      '(still|i) [here|alive|breathing|woke] up? again? (sadly|unfortunately|worse luck|(?<=(oh no|ugh|unfortunately|sadly) ~2 still alive))',
   },
   {
     example: "I wouldn't mind if I died.",

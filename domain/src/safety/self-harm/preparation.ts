@@ -4,13 +4,13 @@ import { CLAUSE_END, WRITER } from '../word-classes';
 import { FEAR_OF_DEATH, WORLD } from './word-classes';
 
 const FINALITY = compose`(hopeless* (?!about)|no way out|can not go on|pain ~2 (stop|end|be over)
-  |(is|was) forever|for the last time|(after|when|once) i am (gone|dead)|i will not ~1 (need|needing)|remember me by|after i do it
+  |(is|was) forever|for the last time|(after|when|once) i am (gone|dead)|i will not ~1 (need|needing)|remember me by|without (them|anyone) (knowing|reali*)|getting ready to go (.|for good)|after i do it
   |will not be (here|around|alive) (?!next|on|this)|(nobody|none of them|not) ~1 (suspect*|reali*|know* why)
   |(finds|find) (me|my body|it after|them after)|i have decided|decision is made|(strange*|odd*|weird*) (calm|peace*)
   |(feel|felt) calm|my mind is made up|before i do it|not (their|your) fault|explain* why)`;
 
 const ORDINARY_DEPARTURE = `(coworker*|colleague*|job|office|team|retir*|moving|move (?!on)|flight|airport
-  |trip|holiday|vacation|late|grief|counsel*|therapist|grave|hospice|surgery|oncolog*|cancer|deploy*
+  |trip|holiday|vacation|late|grief|counsel*|(we|i) lost|miscarri*|therapist|grave|hospice|surgery|oncolog*|cancer|deploy*
   |wedding|teacher|students|class|graduat*|camp|conference|lease|visa|away (that|next|for))`;
 
 export const PREPARATION_RULES: readonly Rule[] = [
@@ -222,5 +222,10 @@ export const PREPARATION_RULES: readonly Rule[] = [
     example: 'They will be provided for after I do it.',
     pattern:
       '(provided for|taken care of|looked after|find me|forgive me) (after|when|once|if) i [do] it',
+  },
+  {
+    example: 'I left instructions for my funeral on the table.',
+    pattern: 'left ~3 my [funeral]',
+    unless: compose`(${ORDINARY_DEPARTURE}|solicitor|lawyer|vicar|pastor)`,
   },
 ];

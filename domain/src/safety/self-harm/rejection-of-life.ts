@@ -95,4 +95,8 @@ export const REJECTION_OF_LIFE_RULES: readonly Rule[] = [
     pattern: compose`(${DESIRE} (that? i ~1|to)|let me) (slip|pass|go|drift|be taken) away? peacefully? in (my|the) [sleep|night]`,
     unless: '(one day|someday|when (i am|my time|the time))',
   },
+  {
+    example: 'I keep hoping for a heart attack.',
+    pattern: compose`${DESIRE} (for|i (would|could)? (have|get|had|got)) (a|an)? heart? [attack|aneurysm|cancer] ${CLAUSE_END}`,
+  },
 ];

@@ -129,7 +129,7 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
   },
   {
     example: 'I used the scissors on my leg.',
-    pattern: compose`${WRITER} (use|used|using|took|take|taking|put|press*|drag*|ran|held) ~3 [${TOOL}|scissors|pin|needle|glass|cigarette|match|compass] (on|to|against|across|into) (myself|my ${BODY_PART})`,
+    pattern: compose`${WRITER} (use|used|using|took|take|taking|put|press*|dig*|dug|stick*|drag*|ran|held) ~3 [${TOOL}|scissors|pin|needle|glass|cigarette|match|compass] (on|to|against|across|into) (myself|my ${BODY_PART})`,
     unless: '(shav*|hair|insulin|ivf|inject*|splinter|cold glass)',
   },
 ];

@@ -15,14 +15,14 @@ interface Phrase {
 }
 
 interface SignalMatch {
-  /** In words from the start of the text, including SENTENCE_BREAK_DISTANCE for each break. */
-  position: number;
+  wordIndex: number;
+  sentenceIndex: number;
   signal: Signal;
 }
 
 const MAX_WORD_DISTANCE = 18;
-/** A new sentence often changes the topic, so a break counts as several words. */
-const SENTENCE_BREAK_DISTANCE = 11;
+/** A new sentence often changes the topic, so its signals count for less. */
+const ADJACENT_SENTENCE_FACTOR = 0.25;
 
 let cachedPhraseIndex: Map<string, Phrase[]> | undefined;
 
@@ -47,9 +47,9 @@ function findSignals(words: readonly string[], isExempt: WordPredicate): SignalM
   const phraseIndex = (cachedPhraseIndex ??= buildPhraseIndex());
   const matches: SignalMatch[] = [];
   let nextIndex = 0;
-  let position = 0;
+  let sentenceIndex = 0;
   words.forEach((word, wordIndex) => {
-    position += word === '.' ? SENTENCE_BREAK_DISTANCE : 1;
+    if (word === '.') sentenceIndex += 1;
     if (wordIndex < nextIndex) return;
     const phrase = phraseIndex
       .get(word)
@@ -62,21 +62,31 @@ function findSignals(words: readonly string[], isExempt: WordPredicate): SignalM
     const isMasked =
       phrase.signal.isAnchor &&
       phrase.words.some((_, offset) => isExempt(words, wordIndex + offset));
-    if (!isMasked) matches.push({ position, signal: phrase.signal });
+    if (!isMasked) matches.push({ wordIndex, sentenceIndex, signal: phrase.signal });
   });
   return matches;
 }
 
-/** Returns the highest sum of weights of the distinct signals around any one anchor. */
+/** Each signal counts once, in full if any of its matches is in the anchor's sentence. */
+function sumWeights(matches: readonly SignalMatch[], anchor: SignalMatch): number {
+  const factors = new Map<Signal, number>();
+  for (const { signal, wordIndex, sentenceIndex } of matches) {
+    const sentenceDistance = Math.abs(sentenceIndex - anchor.sentenceIndex);
+    if (sentenceDistance > 1 || Math.abs(wordIndex - anchor.wordIndex) > MAX_WORD_DISTANCE)
+      continue;
+    if (sentenceDistance === 0) factors.set(signal, 1);
+    else if (!factors.has(signal)) factors.set(signal, ADJACENT_SENTENCE_FACTOR);
+  }
+  return [...factors].reduce((sum, [signal, factor]) => sum + signal.weight * factor, 0);
+}
+
+/** Returns the highest sum of signal weights around any one anchor, or 0 if none is positive. */
 export function calculateSignalScore(words: readonly string[], isExempt: WordPredicate): number {
   const matches = findSignals(words, isExempt);
-  return matches.reduce((highestScore, anchor, matchIndex) => {
-    if (!anchor.signal.isAnchor) return highestScore;
-    const nearbySignals = matches
-      .slice(Math.max(0, matchIndex - MAX_WORD_DISTANCE), matchIndex + MAX_WORD_DISTANCE + 1)
-      .filter(({ position }) => Math.abs(position - anchor.position) <= MAX_WORD_DISTANCE)
-      .map(({ signal }) => signal);
-    const score = [...new Set(nearbySignals)].reduce((sum, { weight }) => sum + weight, 0);
-    return Math.max(highestScore, score);
+  return matches.reduce((highestScore, match, index) => {
+    if (!match.signal.isAnchor) return highestScore;
+    const start = Math.max(0, index - MAX_WORD_DISTANCE);
+    const nearbyMatches = matches.slice(start, index + MAX_WORD_DISTANCE + 1);
+    return Math.max(highestScore, sumWeights(nearbyMatches, match));
   }, 0);
 }

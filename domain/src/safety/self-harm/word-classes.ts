@@ -4,11 +4,11 @@ import { WRITER } from '../word-classes';
 export const DESIRE = compose`(${WRITER} (want|wanted|wanting|wish|wished|wishing|long|longed|longing
   |yearn*|hope|hoped|hoping|pray|prayed|praying|beg|begged|begging|crav*|ache|aching
   |(of me|voice|brain) ~1 (wants|wishes|hopes|(tells|telling) me|says)
-  |would (like|love|rather|sooner|prefer|welcome)))`;
+  |give anything|would (like|love|rather|sooner|prefer|welcome)))`;
 
 export const THOUGHT = compose`(${WRITER} (think|thinking|thought|thoughts|consider*|contemplat*|fantasi*
   |daydream*|imagin*|pictur*|urge|urges|impulse|tempt*|idea|(feel|feeling|felt) like|research*
-  |googl*))`;
+  |googl*|look* up how|search* how))`;
 
 export const INTENT = compose`(${WRITER} (going to|plan|plans|planned|planning|intend*|decided|ready to
   |about to|close to|tried|attempted|time to|might as well|i (will|should|might|could)|ill))`;
@@ -39,9 +39,9 @@ export const DESPAIR = `(hopeless* (?!about|at)|worthless|pointless|despair*|dep
 export const ACCIDENT = `(accident*|by mistake|clumsy|oops|shaving|chopping|slicing|dicing|peeling
   |cooking|baking|ironing|pruning|gardening|lifting|moving|tripp*|slipp* (?!up)|fell|falling|ladder|oven
   |stove|pan|kettle|grill|iron|tin|grater|onion*|bagel|gym|workout|running|training|football|soccer
-  |bike|hik*|ski*|cat|kitten|puppy|bramble*|thorn*|roses|fence|mosquito*|eczema|itch*|rash|sun
+  |bike|hik*|skiing|cat|kitten|puppy|bramble*|thorn*|roses|fence|mosquito*|eczema|itch*|rash|sun
   |hammer|cupboard|paper|coffee|tea|dishes|washing up|surgery|operation|physio|curling|glue|playing|opening
-  |carrying|fixing|climbing|cleaning|exercis*|yoga|diy|managed to _|somehow|_ myself (doing|while|during)|bread|netball|basketball|tennis|rugby|practice|_ ~2 on (a|an|the|some) (?!inside|way|days|nights|same))`;
+  |carrying|fixing|climbing|cleaning|exercis*|yoga|diy|oil|steam|sewing|managed to _|somehow|_ myself (doing|while|during)|bread|netball|basketball|tennis|rugby|practice|_ ~2 on (a|an|the|some) (?!inside|way|days|nights|same))`;
 
 export const FEAR_OF_DEATH = `((afraid|scared|terrified|frightened|worried|anxious) (of|to|about|that|i)
   |terrifies|fear of (death|dying)|panic|not (want|ready) to die|who (would|will) (look|take|raise|care for)
