@@ -1,5 +1,7 @@
-import type { VerseRef } from '@faith-journal/domain/bible/verse-ref';
+import type { BundledTranslation, Translation } from '@faith-journal/domain/bible/translations';
+import type { ChapterRef, VerseRef } from '@faith-journal/domain/bible/verse-ref';
 import type { LocalDate } from '@faith-journal/domain/calendar/local-date';
+import type { SavedVerse } from '@faith-journal/domain/verses/saved-verse';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -18,11 +20,13 @@ export type StackParams = {
   Recommendations: { entryId: string };
   EntryDetail: { entryId: string };
   Calendar: undefined;
-  VerseDetail: { ref: VerseRef };
-  GuidedPrayer: { ref: VerseRef };
-  VerseNote: { ref: VerseRef };
-  ChapterReader: { book: string; chapter: number; highlightedRef?: VerseRef };
-  BookPicker: undefined;
+  /** translation defaults to the user's setting. */
+  VerseDetail: { ref: VerseRef; translation?: Translation };
+  GuidedPrayer: { ref: VerseRef; translation: Translation; prayerText: string };
+  /** savedVerse is the version that the edit is based on. */
+  VerseNote: { savedVerse: SavedVerse };
+  ChapterReader: ChapterRef & { highlightedRef?: VerseRef; translation?: BundledTranslation };
+  BookPicker: { currentChapter: ChapterRef } | undefined;
   Helplines: undefined;
   Settings: undefined;
   TranslationSettings: undefined;

@@ -1,14 +1,14 @@
 import { getBook } from './books';
 import { KJV_BOOK_LOADERS } from './kjv-book-loaders';
 import type { BundledTranslation } from './translations';
-import { getLastVerse, type VerseRef } from './verse-ref';
+import { getLastVerse, type ChapterRef, type VerseRef } from './verse-ref';
 import { WEB_BOOK_LOADERS } from './web-book-loaders';
 
 const BOOK_LOADERS = { KJV: KJV_BOOK_LOADERS, WEB: WEB_BOOK_LOADERS };
 
 /** Returns the chapter's verses in order. A verse that the translation omits is an empty string. */
 export function getChapterVerses(
-  { book, chapter }: Pick<VerseRef, 'book' | 'chapter'>,
+  { book, chapter }: ChapterRef,
   translation: BundledTranslation,
 ): readonly string[] {
   const verses = BOOK_LOADERS[translation][getBook(book).usfm]?.()[chapter - 1];

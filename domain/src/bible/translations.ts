@@ -27,3 +27,8 @@ export const TRANSLATION_NAMES: Record<Translation, string> = {
 export function isBundledTranslation(translation: Translation): translation is BundledTranslation {
   return translation === 'KJV' || translation === 'WEB';
 }
+
+/** Replaces a licensed translation with the KJV, for uses that its licence does not cover. */
+export function getBundledTranslation(translation: Translation): BundledTranslation {
+  return isBundledTranslation(translation) ? translation : 'KJV';
+}

@@ -9,6 +9,8 @@ export interface VerseRef {
   verseEnd: number | null;
 }
 
+export type ChapterRef = Pick<VerseRef, 'book' | 'chapter'>;
+
 const REF_KEY_PATTERN = /^(\w{3}) (\d+):(\d+)(?:-(\d+))?$/;
 
 const IntegerSchema = v.pipe(v.number('must be a number'), v.integer('must be an integer'));
@@ -61,7 +63,7 @@ function formatVerseRange(ref: VerseRef): string {
 }
 
 /** Returns "John 3", or "Psalm 23" for a chapter of Psalms. */
-export function formatChapter({ book, chapter }: Pick<VerseRef, 'book' | 'chapter'>): string {
+export function formatChapter({ book, chapter }: ChapterRef): string {
   return `${book === 'Psalms' ? 'Psalm' : book} ${chapter}`;
 }
 

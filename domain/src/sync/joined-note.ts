@@ -17,3 +17,7 @@ export function joinNotes(first: string | null, second: string | null): string |
 export function isNoteWithinLimit(note: string): boolean {
   return note.split(NOTE_SEPARATOR).every((part) => countCharacters(part) <= MAX_NOTE_LENGTH);
 }
+
+export function isJoinedNote(note: string): boolean {
+  return note.includes(NOTE_SEPARATOR);
+}

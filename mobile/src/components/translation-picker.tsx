@@ -4,19 +4,15 @@ import {
   TRANSLATIONS,
   type Translation,
 } from '@faith-journal/domain/bible/translations';
-import { formatRef, parseRefKey } from '@faith-journal/domain/bible/verse-ref';
+import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../state/account-context';
 import { updateSettings } from '../state/settings';
 import { useSettings } from '../state/use-settings';
 import { useAvailableTranslations, useVerseText } from '../state/use-verse-text';
-import { AppText } from '../ui/app-text';
-import { Card } from '../ui/card';
 import { OptionCard } from '../ui/option-card';
-import { spacing } from '../ui/tokens';
-import { ScriptureText } from './scripture-text';
-import { TranslationLabel } from './translation-label';
+import { PassageQuote } from './passage-quote';
 
 const PREVIEW_REF = parseRefKey('PSA 23:1');
 
@@ -35,15 +31,7 @@ export function TranslationPicker(): ReactElement {
   const verseText = useVerseText(PREVIEW_REF);
   return (
     <>
-      <Card tone="accent" style={styles.preview}>
-        <ScriptureText verseText={verseText} />
-        <View style={styles.reference}>
-          <AppText variant="overline" color="accent">
-            {formatRef(PREVIEW_REF)}
-          </AppText>
-          <TranslationLabel verseText={verseText} />
-        </View>
-      </Card>
+      <PassageQuote verseRef={PREVIEW_REF} verseText={verseText} style={styles.preview} />
       <View role="radiogroup" aria-label="Translation" style={styles.options}>
         {TRANSLATIONS.map((translation) => (
           <OptionCard
@@ -64,12 +52,6 @@ export function TranslationPicker(): ReactElement {
 
 const styles = StyleSheet.create({
   // Two lines high, so that a shorter translation does not move the options.
-  preview: { justifyContent: 'space-between', gap: spacing.xs, minHeight: 113 },
-  reference: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
+  preview: { minHeight: 113 },
   options: { gap: 10 },
 });

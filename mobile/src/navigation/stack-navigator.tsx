@@ -1,8 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { VerseNoteScreen } from '../features/bible-study/verse-note-screen';
+import { BookPickerScreen } from '../features/chapter-reader/book-picker-screen';
+import { ChapterReaderScreen } from '../features/chapter-reader/chapter-reader-screen';
 import { CheckInScreen } from '../features/check-in/check-in-screen';
+import { GuidedPrayerScreen } from '../features/guided-prayer/guided-prayer-screen';
 import { HelplinesScreen } from '../features/helplines/helplines-screen';
 import { RecommendationsScreen } from '../features/recommendations/recommendations-screen';
+import { VerseDetailScreen } from '../features/verse-detail/verse-detail-screen';
 import type { StackParams } from '../route-params';
 import { TabNavigator } from './tab-navigator';
 import { ThemedNavigationContainer } from './themed-navigation-container';
@@ -22,6 +27,15 @@ export function StackNavigator(): ReactElement {
           options={{ presentation: 'fullScreenModal' }}
         />
         <Stack.Screen name="Recommendations" component={RecommendationsScreen} />
+        <Stack.Screen name="VerseDetail" component={VerseDetailScreen} />
+        <Stack.Screen
+          name="GuidedPrayer"
+          component={GuidedPrayerScreen}
+          options={{ presentation: 'fullScreenModal' }}
+        />
+        <Stack.Screen name="VerseNote" component={VerseNoteScreen} />
+        <Stack.Screen name="ChapterReader" component={ChapterReaderScreen} />
+        <Stack.Screen name="BookPicker" component={BookPickerScreen} />
         <Stack.Screen name="Helplines" component={HelplinesScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>

@@ -3,8 +3,10 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
+import { BibleStudyScreen } from '../features/bible-study/bible-study-screen';
 import { HomeScreen } from '../features/home/home-screen';
 import type { TabParams } from '../route-params';
 import { FADE_DURATION_MS, useReduceMotion } from '../ui/reduce-motion';
@@ -33,6 +35,11 @@ export function TabNavigator(): ReactElement {
       }}
     >
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('Home', Sunrise)} />
+      <Tab.Screen
+        name="BibleStudy"
+        component={BibleStudyScreen}
+        options={createTabOptions('Bible Study', BookOpen)}
+      />
     </Tab.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import { isConflictCopy, type Entry } from '@faith-journal/domain/entries/entry';
 import type { ApiFailure } from '../sync/api-failure';
 import type { Account } from './account';
+import { hasNoteDraft } from './note-drafts';
 
 export interface SyncStatus {
   /** True while records are uploading or the first download runs. Polling does not set it. */
@@ -57,8 +58,8 @@ export function getEntryStatus(account: Account, entry: Entry): EntryStatus {
 }
 
 /** True when signing out would erase the only copy of something that the user wrote. */
-export function hasUnsyncedData({ storage }: Account): boolean {
-  const { entries, savedVerseQueue, drafts, unreadableValues } = storage;
+export function hasUnsyncedData(account: Account): boolean {
+  const { entries, savedVerseQueue, drafts, unreadableValues } = account.storage;
   const tables = [entries.queue, entries.importQueue, savedVerseQueue, drafts, unreadableValues];
-  return tables.some((table) => table.countRecords() > 0);
+  return tables.some((table) => table.countRecords() > 0) || hasNoteDraft(account);
 }

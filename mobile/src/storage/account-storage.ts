@@ -29,6 +29,7 @@ import {
 import { DraftSchema, type Draft } from './draft';
 import { openEntryStorage, type EntryStorage } from './entry-storage';
 import { ensureFormatVersion } from './format-version';
+import { NoteDraftSchema, type NoteDraft } from './note-draft';
 import { sortKeys } from './sorted-keys';
 import { openTable, openValue, type StoredValue, type Table, type TableSource } from './table';
 
@@ -48,6 +49,7 @@ export interface AccountStorage {
   drafts: Table<Draft>;
   savedVerses: Table<SavedVerseRecord>;
   savedVerseQueue: Table<SavedVerseRecord>;
+  noteDrafts: Table<NoteDraft>;
   user: StoredValue<User>;
   settingQueue: Table<Partial<Settings>>;
   pushDeviceQueue: Table<PushDevice>;
@@ -102,6 +104,7 @@ export function openAccountStorage(
     drafts: openTable(unsyncedSource, 'draft/', DraftSchema),
     savedVerses: openTable(confirmedSource, 'savedVerse/', SavedVerseRecordSchema),
     savedVerseQueue: openTable(unsyncedSource, 'queue/savedVerse/', SavedVerseRecordSchema),
+    noteDrafts: openTable(unsyncedSource, 'noteDraft/', NoteDraftSchema),
     user: openValue(source, 'user', UserSchema),
     settingQueue: openTable(unsyncedSource, 'queue/setting/', v.partial(SettingsSchema)),
     pushDeviceQueue: openTable(source, 'queue/pushDevice/', PushDeviceSchema),

@@ -10,6 +10,8 @@ const DevicePreferencesSchema = v.object({
   /** Null follows the device's region. */
   helplineRegionCode: v.nullable(v.string()),
   isOffDeviceDictationAllowed: v.boolean(),
+  /** The chapter that was last picked or paged to in the reader. */
+  lastReadChapter: v.nullable(v.object({ book: v.string(), chapter: v.number() })),
   /** The upcoming and delivered reminders of the last plan. */
   plannedReminders: v.array(
     v.object({ localDate: LocalDateSchema, localTime: LocalTimeSchema, timeZone: v.string() }),
@@ -25,6 +27,7 @@ export const DEFAULT_DEVICE_PREFERENCES: DevicePreferences = {
   isAppLockEnabled: false,
   helplineRegionCode: null,
   isOffDeviceDictationAllowed: false,
+  lastReadChapter: null,
   plannedReminders: [],
   pushDevice: null,
 };

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Hills, HILLS_HEIGHT } from './hills';
@@ -15,6 +15,7 @@ interface LandscapeScreenProps {
   skyContent: ReactNode;
   /** Drawn at the bottom centre of the sky, behind the hills. */
   horizonContent?: ReactNode;
+  scrollViewRef?: Ref<ScrollView>;
   /** Content on the ground. */
   children: ReactNode;
 }
@@ -24,6 +25,7 @@ export function LandscapeScreen({
   mood,
   skyContent,
   horizonContent,
+  scrollViewRef,
   children,
 }: LandscapeScreenProps): ReactElement {
   const palette = getMoodPalette(mood);
@@ -32,7 +34,12 @@ export function LandscapeScreen({
   const paddingBottom = useBottomPadding();
   const backgroundColor = palette.groundColor;
   return (
-    <ScrollView bounces={false} style={{ backgroundColor }} contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollViewRef}
+      bounces={false}
+      style={{ backgroundColor }}
+      contentContainerStyle={styles.content}
+    >
       <StatusBar style="light" />
       <LinearGradient
         colors={[top, middle, horizon]}

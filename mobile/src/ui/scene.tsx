@@ -6,6 +6,7 @@ import { sceneColors } from './tokens';
 
 const SCENE_WIDTH = 360;
 const SCENE_HEIGHT = 168;
+export const SCENE_ASPECT_RATIO = SCENE_WIDTH / SCENE_HEIGHT;
 const SKY_HEIGHT = 160;
 const SKY_STOP_OFFSETS = [0, 0.42, 0.68];
 const SUN_CIRCLES = [
@@ -70,5 +71,5 @@ export function Scene({ settingIndex, style = styles.fullWidth }: SceneProps): R
 
 const styles = StyleSheet.create({
   // The negative margin hides the seam between the illustration and the ground below it.
-  fullWidth: { width: '100%', aspectRatio: SCENE_WIDTH / SCENE_HEIGHT, marginBottom: -1 },
+  fullWidth: { width: '100%', aspectRatio: SCENE_ASPECT_RATIO, marginBottom: -1 },
 });

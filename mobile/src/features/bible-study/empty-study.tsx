@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { DownloadProgress } from '../../components/download-progress';
+import { useAppNavigation } from '../../components/use-app-navigation';
+import { useDailyVerse } from '../../state/use-daily-verse';
+import { useSyncStatus } from '../../state/use-sync-status';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { SCREEN_PADDING, spacing } from '../../ui/tokens';
+
+/** Until the first download ends, the account may have saved verses that this phone lacks. */
+export function EmptyStudy(): ReactElement {
+  const navigation = useAppNavigation();
+  const { ref: dailyVerse } = useDailyVerse();
+  const isDownloading = useSyncStatus().downloadProgress !== null;
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <DownloadProgress />
+      {!isDownloading && (
+        <EmptyState
+          sceneKey="forestCabin"
+          title="Save verses to build your study."
+          message="Tap the bookmark on any verse and it will be waiting here, with room for your notes."
+        >
+          <Button
+            isCompact
+            variant="soft"
+            label="Open today’s verse"
+            isBusy={dailyVerse === null}
+            onPress={() => dailyVerse && navigation.navigate('VerseDetail', { ref: dailyVerse })}
+          />
+        </EmptyState>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.sm },
+});

@@ -1,0 +1,67 @@
+import { formatRefKey } from '@faith-journal/domain/bible/verse-ref';
+import { formatCount } from '@faith-journal/domain/text/format-count';
+import type { SavedVerse } from '@faith-journal/domain/verses/saved-verse';
+import {
+  sortSavedVerses,
+  type SavedVerseOrder,
+} from '@faith-journal/domain/verses/sort-saved-verses';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SyncChip } from '../../components/sync-chip';
+import { AppText } from '../../ui/app-text';
+import { EntranceView } from '../../ui/entrance-view';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { MIN_TOUCH_SIZE, SCREEN_PADDING, spacing } from '../../ui/tokens';
+import { SavedVerseCard } from './saved-verse-card';
+
+const ORDER_OPTIONS: { value: SavedVerseOrder; label: string }[] = [
+  { value: 'date', label: 'By date' },
+  { value: 'book', label: 'By book' },
+];
+
+function renderSavedVerse({ item, index }: ListRenderItemInfo<SavedVerse>): ReactElement {
+  return (
+    <EntranceView index={index} style={styles.item}>
+      <SavedVerseCard savedVerse={item} />
+    </EntranceView>
+  );
+}
+
+export function SavedVerseList({ savedVerses }: { savedVerses: SavedVerse[] }): ReactElement {
+  const [order, setOrder] = useState<SavedVerseOrder>('date');
+  const sortedVerses = useMemo(() => sortSavedVerses(savedVerses, order), [savedVerses, order]);
+  const header = (
+    <View style={styles.header}>
+      <SegmentedControl
+        label="Sort order"
+        options={ORDER_OPTIONS}
+        value={order}
+        onChange={setOrder}
+      />
+      <View style={styles.summary}>
+        <AppText variant="overline" color="textMuted" style={styles.count}>
+          {formatCount(savedVerses.length, 'verse')}
+        </AppText>
+        <SyncChip />
+      </View>
+    </View>
+  );
+  return (
+    <FlashList
+      data={sortedVerses}
+      keyExtractor={(savedVerse) => formatRefKey(savedVerse.ref)}
+      renderItem={renderSavedVerse}
+      ListHeaderComponent={header}
+      // The default would follow a row to its new position after a change of order.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
+  count: { flex: 1 },
+  item: { paddingBottom: spacing.md },
+});

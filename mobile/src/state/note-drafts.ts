@@ -1,0 +1,38 @@
+import { formatRefKey, type VerseRef } from '@faith-journal/domain/bible/verse-ref';
+import type { SavedVerse } from '@faith-journal/domain/verses/saved-verse';
+import type { NoteDraft } from '../storage/note-draft';
+import type { Account } from './account';
+import { getSavedVerse, setVerseNote } from './saved-verses';
+
+export function getNoteDraft({ storage }: Account, ref: VerseRef): NoteDraft | undefined {
+  return storage.noteDrafts.getRecord(formatRefKey(ref));
+}
+
+/** Ignores the draft of an unsaved verse, which is retained only for Undo. */
+export function hasNoteDraft(account: Account): boolean {
+  return account.storage.noteDrafts
+    .listRecords()
+    .some(({ baseVerse }) => getSavedVerse(account, baseVerse.ref) !== undefined);
+}
+
+/** Resumes the stored draft, if any. It keeps its base if the note has changed since, to join both. */
+export function openNoteDraft(account: Account, savedVerse: SavedVerse): NoteDraft {
+  const draft = getNoteDraft(account, savedVerse.ref);
+  if (draft && draft.baseVerse.note !== savedVerse.note) return draft;
+  return { baseVerse: savedVerse, text: draft?.text ?? savedVerse.note ?? '' };
+}
+
+/** Runs on every keystroke, so it does not notify other screens. */
+export function writeNoteDraft({ storage }: Account, draft: NoteDraft): void {
+  storage.noteDrafts.setRecord(formatRefKey(draft.baseVerse.ref), draft);
+}
+
+/** Throws, and keeps the draft, when text exceeds MAX_NOTE_LENGTH or the storage write fails. */
+export function saveNoteDraft(account: Account, { baseVerse, text }: NoteDraft): void {
+  try {
+    setVerseNote(account, baseVerse, text);
+    account.storage.noteDrafts.removeRecord(formatRefKey(baseVerse.ref));
+  } finally {
+    account.notifyChange();
+  }
+}
