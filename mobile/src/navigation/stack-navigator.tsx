@@ -4,8 +4,10 @@ import { VerseNoteScreen } from '../features/bible-study/verse-note-screen';
 import { BookPickerScreen } from '../features/chapter-reader/book-picker-screen';
 import { ChapterReaderScreen } from '../features/chapter-reader/chapter-reader-screen';
 import { CheckInScreen } from '../features/check-in/check-in-screen';
+import { EntryDetailScreen } from '../features/entry-detail/entry-detail-screen';
 import { GuidedPrayerScreen } from '../features/guided-prayer/guided-prayer-screen';
 import { HelplinesScreen } from '../features/helplines/helplines-screen';
+import { CalendarScreen } from '../features/journal/calendar-screen';
 import { RecommendationsScreen } from '../features/recommendations/recommendations-screen';
 import { VerseDetailScreen } from '../features/verse-detail/verse-detail-screen';
 import type { StackParams } from '../route-params';
@@ -27,6 +29,8 @@ export function StackNavigator(): ReactElement {
           options={{ presentation: 'fullScreenModal' }}
         />
         <Stack.Screen name="Recommendations" component={RecommendationsScreen} />
+        <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+        <Stack.Screen name="Calendar" component={CalendarScreen} />
         <Stack.Screen name="VerseDetail" component={VerseDetailScreen} />
         <Stack.Screen
           name="GuidedPrayer"

@@ -2,6 +2,7 @@ import type { LocalDate } from '@faith-journal/domain/calendar/local-date';
 import type { Entry } from '@faith-journal/domain/entries/entry';
 import { useMemo } from 'react';
 import type { EntryIndex } from '../storage/entry-index';
+import { getEntryDate } from '../storage/entry-key';
 import { useAccount, useAccountSelector } from './account-context';
 import { listEntriesInRange, listRecentEntries } from './entry-queries';
 import { getEntryStatus, type EntryStatus } from './sync-status';
@@ -16,6 +17,11 @@ export function useEntryIndex(): EntryIndex {
 export function useRecentEntries(entryCount: number): Entry[] {
   const index = useEntryIndex();
   return useMemo(() => listRecentEntries(index, entryCount), [index, entryCount]);
+}
+
+export function useOldestEntryDate(): LocalDate | undefined {
+  const oldestKey = useEntryIndex().entryKeys.at(-1);
+  return oldestKey && getEntryDate(oldestKey);
 }
 
 /** Newest first. Both dates are inclusive. */

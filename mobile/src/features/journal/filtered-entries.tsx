@@ -1,0 +1,78 @@
+import type { EmotionTag } from '@faith-journal/domain/entries/emotion-tags';
+import { formatCount } from '@faith-journal/domain/text/format-count';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DownloadProgress } from '../../components/download-progress';
+import { useEntrySearch } from '../../state/use-all-entries';
+import { useAnnouncement } from '../../state/use-announcement';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
+import { CenteredMessage } from '../../ui/centered-message';
+import { IconBadge } from '../../ui/icon-badge';
+import { spacing } from '../../ui/tokens';
+import { EntryList } from './entry-list';
+import { EntryListSkeleton } from './entry-list-skeleton';
+import { SearchField } from './search-field';
+import { TagFilter } from './tag-filter';
+
+const NO_MATCHES_TITLE = 'No entries match';
+
+function describeMatches(matchCount: number | undefined): string {
+  if (matchCount === undefined) return 'Searching your journal';
+  if (matchCount === 0) return NO_MATCHES_TITLE;
+  return `${formatCount(matchCount, 'entry', 'entries')} found`;
+}
+
+/** The journal's entries, with the search field and tag filter that narrow them. */
+export function FilteredEntries(): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const [tags, setTags] = useState<EmotionTag[]>([]);
+  const query = searchText.trim();
+  const entryKeys = useEntrySearch(query, tags);
+  const hasFilter = query !== '' || tags.length > 0;
+  const hasNoMatches = hasFilter && entryKeys?.length === 0;
+  const summary = describeMatches(entryKeys?.length);
+  useAnnouncement(hasFilter ? summary : null);
+
+  function clearFilter(): void {
+    setSearchText('');
+    setTags([]);
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <SearchField value={searchText} onChange={setSearchText} />
+      <TagFilter selectedTags={tags} onChange={setTags} />
+      <DownloadProgress />
+      {hasFilter && !hasNoMatches && (
+        <AppText variant="caption" color="accent">
+          {summary}
+        </AppText>
+      )}
+    </View>
+  );
+  const placeholder = hasNoMatches ? (
+    <CenteredMessage
+      illustration={<IconBadge icon={SearchX} />}
+      title={NO_MATCHES_TITLE}
+      message="Try other words, or another feeling."
+    >
+      <Button isCompact variant="soft" label="Show all entries" onPress={clearFilter} />
+    </CenteredMessage>
+  ) : (
+    <EntryListSkeleton />
+  );
+  return (
+    <EntryList
+      entryKeys={entryKeys ?? []}
+      query={query}
+      header={header}
+      placeholder={placeholder}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingTop: spacing.sm },
+});
