@@ -5,7 +5,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../state/use-announcement';
-import { AppText } from '../ui/app-text';
+import { AppText, MAX_FONT_SCALES } from '../ui/app-text';
 import { BottomSheet } from '../ui/bottom-sheet';
 import { Button } from '../ui/button';
 import { useTheme } from '../ui/theme';
@@ -56,14 +56,14 @@ export function AiConsentSheet({
       <AppText role="heading" variant="title">
         {TITLE}
       </AppText>
-      <AppText>
-        Anthropic’s Claude can choose verses for what you wrote, and write stories, studies and
+      <AppText maxFontSizeMultiplier={MAX_FONT_SCALES.label} style={styles.introduction}>
+        Anthropic’s Claude can choose verses for your entries, and write stories, studies and
         prayers.
       </AppText>
       <Disclosure
         icon={Send}
         title="Sent to Anthropic"
-        description={`The mood, feelings and full text of ${sentEntries}, and the verses you are given or explore.`}
+        description={`The mood, feelings and full text of ${sentEntries}, and the verses you receive or open.`}
       />
       <Disclosure
         icon={Lock}
@@ -84,6 +84,7 @@ export function AiConsentSheet({
 }
 
 const styles = StyleSheet.create({
+  introduction: { marginBottom: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.md },
   rowItem: { flex: 1 },
   buttons: { gap: spacing.md, marginTop: spacing.sm },

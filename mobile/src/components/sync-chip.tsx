@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../state/account-context';
 import type { SyncStatus } from '../state/sync-status';
@@ -11,6 +11,7 @@ import { AppPressable } from '../ui/app-pressable';
 import { AppText } from '../ui/app-text';
 import { createStylesHook, useTheme } from '../ui/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../ui/tokens';
+import { useHasElapsed } from '../ui/use-has-elapsed';
 import { useShowSnackbar } from './snackbar-provider';
 
 /** A sync that ends sooner shows no chip, which would only flash. */
@@ -42,12 +43,7 @@ function DelayedChip({ icon: Icon, label, explanation }: ChipContent): ReactElem
   const { colors } = useTheme();
   const styles = useStyles();
   const showSnackbar = useShowSnackbar();
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
+  const isVisible = useHasElapsed(APPEARANCE_DELAY_MS);
 
   function handlePress(): void {
     showSnackbar({ message: explanation });

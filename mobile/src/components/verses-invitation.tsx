@@ -16,16 +16,16 @@ export function VersesInvitation({ entry }: { entry: Entry }): ReactElement {
   // While a draft exists, only the editor may change the entry.
   if (hasTextOrTags(entry) && !hasDraft) {
     return (
-      <EmptyState sceneKey="lighthouseCoast" title="This entry has no verses yet">
+      <EmptyState sceneKey="islandChapel" title="This entry has no verses yet">
         <Button isCompact label="Find verses" onPress={() => findEntryVerses(account, entry.id)} />
       </EmptyState>
     );
   }
   return (
     <EmptyState
-      sceneKey="lighthouseCoast"
+      sceneKey="islandChapel"
       title="Checking in is enough"
-      message="If you would like verses, add a feeling or a few words."
+      message="Verses need a feeling or a few words."
     >
       <Button
         isCompact

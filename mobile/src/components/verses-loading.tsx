@@ -1,7 +1,7 @@
 import { RECOMMENDATION_COUNT } from '@faith-journal/domain/entries/recommendation';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../ui/app-text';
+import { AppText, MAX_FONT_SCALES } from '../ui/app-text';
 import { Card } from '../ui/card';
 import { EntranceView } from '../ui/entrance-view';
 import { Skeleton } from '../ui/skeleton';
@@ -29,7 +29,7 @@ export function VersesLoading(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label="Finding verses" style={styles.list}>
       <EntranceView key={messageIndex}>
-        <AppText variant="reading" color="textMuted">
+        <AppText variant="reading" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
           {MESSAGES[messageIndex]}
         </AppText>
       </EntranceView>

@@ -38,6 +38,8 @@ export function DraftSummary({ draft, onPress }: DraftSummaryProps): ReactElemen
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,

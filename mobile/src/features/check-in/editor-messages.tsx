@@ -25,38 +25,38 @@ interface EditorMessagesProps {
   dictationFailure: RecognitionFailure | null;
 }
 
-/** The current error, and a character counter near the limit. */
+/** The current error, or else a character counter near the limit. */
 export function EditorMessages({
   text,
   saveError,
   dictationFailure,
-}: EditorMessagesProps): ReactElement {
+}: EditorMessagesProps): ReactElement | null {
   const message = saveError ?? (dictationFailure && DICTATION_FAILURE_MESSAGES[dictationFailure]);
   const characterCount = countCharacters(text);
   useAnnouncement(message);
+
+  if (message !== null) {
+    return (
+      <AppText
+        role="alert"
+        variant="caption"
+        color={saveError ? 'danger' : 'textMuted'}
+        maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+      >
+        {message}
+      </AppText>
+    );
+  }
+  if (characterCount < MIN_COUNTER_CHARACTER_COUNT) return null;
   return (
-    <>
-      {characterCount >= MIN_COUNTER_CHARACTER_COUNT && (
-        <AppText
-          variant="smallLabel"
-          color={characterCount > MAX_ENTRY_TEXT_LENGTH ? 'danger' : 'textMuted'}
-          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
-          style={styles.counter}
-        >
-          {formatInteger(characterCount)} of {formatInteger(MAX_ENTRY_TEXT_LENGTH)} characters
-        </AppText>
-      )}
-      {message !== null && (
-        <AppText
-          role="alert"
-          variant="caption"
-          color={saveError ? 'danger' : 'textMuted'}
-          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
-        >
-          {message}
-        </AppText>
-      )}
-    </>
+    <AppText
+      variant="smallLabel"
+      color={characterCount > MAX_ENTRY_TEXT_LENGTH ? 'danger' : 'textMuted'}
+      maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+      style={styles.counter}
+    >
+      {formatInteger(characterCount)} of {formatInteger(MAX_ENTRY_TEXT_LENGTH)} characters
+    </AppText>
   );
 }
 

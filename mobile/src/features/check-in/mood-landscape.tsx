@@ -9,10 +9,10 @@ import type { MoodPalette } from '../../ui/mood-palette';
 import { Stars } from '../../ui/stars';
 import { SCREEN_PADDING, spacing } from '../../ui/tokens';
 import { useBottomPadding } from '../../ui/use-bottom-padding';
+import { useSmallWindow } from '../../ui/use-small-window';
 import { MoodCrossFade } from './mood-cross-fade';
 import { MoodSun } from './mood-sun';
 import { useMoodBackground } from './use-mood-background';
-import { useSmallWindow } from './use-small-window';
 
 const MIN_STARLESS_MOOD = 5;
 const SMALL_HILLS_HEIGHT = 60;
@@ -48,6 +48,7 @@ export function MoodLandscape({
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const isSmallWindow = useSmallWindow();
+  const gap = isSmallWindow ? spacing.sm : spacing.xl;
   const groundStyle = useMoodBackground(animatedMood, 'groundColor');
   const starsStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedMood.get(), [MIN_MOOD + 1, MIN_STARLESS_MOOD], [1, 0], 'clamp'),
@@ -65,11 +66,7 @@ export function MoodLandscape({
           <MoodCrossFade animatedMood={animatedMood} renderLayer={renderHills} />
         </View>
       </View>
-      <View
-        style={[styles.ground, { gap: isSmallWindow ? spacing.sm : spacing.lg, paddingBottom }]}
-      >
-        {children}
-      </View>
+      <View style={[styles.ground, { gap, paddingTop: gap, paddingBottom }]}>{children}</View>
     </Animated.View>
   );
 }
@@ -79,5 +76,5 @@ const styles = StyleSheet.create({
   sky: { flex: 1, overflow: 'hidden' },
   // Ends behind the hills, so that no line of sky shows at their seam with the ground.
   gradient: { ...StyleSheet.absoluteFill, bottom: spacing.sm },
-  ground: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.xs },
+  ground: { paddingHorizontal: SCREEN_PADDING },
 });

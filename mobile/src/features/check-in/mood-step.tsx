@@ -51,7 +51,7 @@ export function MoodStep({ draft, onChange, onClose, onContinue }: MoodStepProps
           onChange={(localDate) => onChange({ localDate })}
         />
         <StepTitle
-          title={isToday ? 'How is your heart today?' : 'How was your heart that day?'}
+          title={isToday ? 'How is your heart today?' : 'How was your heart?'}
           style={[styles.title, { color }]}
         />
       </ScrollView>
@@ -80,7 +80,8 @@ export function MoodStep({ draft, onChange, onClose, onContinue }: MoodStepProps
 }
 
 const styles = StyleSheet.create({
-  heading: { flexGrow: 0 },
-  headingContent: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: SCREEN_PADDING },
-  title: { maxWidth: 320, textAlign: 'center' },
+  // zIndex draws the heading over the sun's halo.
+  heading: { flexGrow: 0, zIndex: 1 },
+  headingContent: { alignItems: 'center', gap: spacing.md, paddingHorizontal: SCREEN_PADDING },
+  title: { maxWidth: 330, textAlign: 'center' },
 });

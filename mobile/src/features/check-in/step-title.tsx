@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { useAnnouncement } from '../../state/use-announcement';
 import { AppText, MAX_FONT_SCALES } from '../../ui/app-text';
-import { useSmallWindow } from './use-small-window';
+import { useSmallWindow } from '../../ui/use-small-window';
 
 interface StepTitleProps {
   title: string;

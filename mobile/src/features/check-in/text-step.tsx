@@ -8,11 +8,16 @@ import { EntranceView } from '../../ui/entrance-view';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { createStylesHook, useTheme } from '../../ui/theme';
 import { spacing, typography } from '../../ui/tokens';
+import { useLargeText } from '../../ui/use-large-text';
+import { useSmallWindow } from '../../ui/use-small-window';
 import { DraftSummary } from './draft-summary';
 import { StepTitle } from './step-title';
 import { TextToolbar } from './text-toolbar';
 import type { Dictation } from './use-dictation';
 import { WritingPrompt } from './writing-prompt';
+
+/** A longer text needs the prompt's space more than its help. */
+const MAX_PROMPTED_TEXT_LENGTH = 400;
 
 interface TextStepProps {
   header: ReactNode;
@@ -24,8 +29,8 @@ interface TextStepProps {
 }
 
 /**
- * While the keyboard is open, the input takes all the space between the header and the toolbar and
- * scrolls its own text, which keeps the caret and Save visible at any window and text size.
+ * The input fills the free space and scrolls its own text. The heading hides while the keyboard is
+ * open, so that the caret and Save stay visible at any window and text size.
  */
 export function TextStep({
   header,
@@ -38,8 +43,13 @@ export function TextStep({
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isLargeText = useLargeText();
+  const isSmallWindow = useSmallWindow();
   const [skipCount, setSkipCount] = useState(0);
   const prompt = chooseWritingPrompt(draft.mood, draft.localDate, skipCount);
+  const isHeightLimited = isKeyboardVisible && (isSmallWindow || isLargeText);
+  const isPromptVisible =
+    !isHeightLimited && draft.text.length <= (isLargeText ? 0 : MAX_PROMPTED_TEXT_LENGTH);
   return (
     <ScrollScreen
       header={header}
@@ -61,15 +71,15 @@ export function TextStep({
         {...dictation.inputProps}
         aria-label="Journal entry"
         multiline
-        placeholder={isKeyboardVisible ? prompt : 'Write or speak. A few words are enough.'}
+        placeholder={isPromptVisible ? 'A few words are enough.' : prompt}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALES.reading}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.label}
         textAlignVertical="top"
         style={[styles.input, isKeyboardVisible && styles.inputAboveKeyboard]}
       />
-      {!isKeyboardVisible && (
+      {isPromptVisible && (
         <EntranceView>
           <WritingPrompt prompt={prompt} onSkip={() => setSkipCount(skipCount + 1)} />
         </EntranceView>
@@ -82,6 +92,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   content: { gap: spacing.sm, paddingBottom: 0 },
   hidden: { display: 'none' },
   // With an explicit height, the input grows into the free space and not with its text.
-  input: { ...typography.reading, flexGrow: 1, height: 120, padding: 0, color: colors.text },
+  input: { ...typography.reading, flexGrow: 1, height: 128, padding: 0, color: colors.text },
   inputAboveKeyboard: { height: typography.reading.lineHeight },
 }));

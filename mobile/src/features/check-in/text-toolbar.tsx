@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../ui/button';
 import { spacing } from '../../ui/tokens';
 import { useLargeText } from '../../ui/use-large-text';
@@ -22,11 +23,12 @@ export function TextToolbar({
   onSave,
 }: TextToolbarProps): ReactElement {
   const isLargeText = useLargeText();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const status = <DictationStatus dictation={dictation} />;
   return (
     <>
       <EditorMessages text={text} saveError={saveError} dictationFailure={dictation.failure} />
-      {isLargeText && status}
+      {isLargeText && !isKeyboardVisible && status}
       <View style={styles.row}>
         <DictationButton dictation={dictation} />
         {!isLargeText && <View style={styles.fill}>{status}</View>}

@@ -1,10 +1,10 @@
 import { MAX_ENTRY_TEXT_LENGTH } from '@faith-journal/domain/entries/entry';
 import { countCharacters } from '@faith-journal/domain/text/character-count';
-import { formatCount } from '@faith-journal/domain/text/format-count';
+import { formatCount, formatInteger } from '@faith-journal/domain/text/format-count';
 import { useRef, useState } from 'react';
 import { useAppNavigation } from '../../components/use-app-navigation';
 import { useDependencies } from '../../state/dependencies-context';
-import type { DraftEditor } from '../../state/use-drafts';
+import type { Draft, DraftEditor } from '../../state/use-drafts';
 import type { Dictation } from './use-dictation';
 
 const STORAGE_ERROR = 'This couldn’t be stored. Free some space on your phone, then try again.';
@@ -20,16 +20,22 @@ interface ExitActions {
 function getLengthError(text: string): string | null {
   const excessCount = countCharacters(text) - MAX_ENTRY_TEXT_LENGTH;
   if (excessCount <= 0) return null;
-  return `To save, shorten this by ${formatCount(excessCount, 'character')}. Your draft keeps every word.`;
+  const limit = formatInteger(MAX_ENTRY_TEXT_LENGTH);
+  return `This is ${formatCount(excessCount, 'character')} over the ${limit} limit. Shorten it to save.`;
 }
 
 /** Each action first waits for the final transcript of a dictation in progress. */
 export function useExitActions(editor: DraftEditor, { stopDictation }: Dictation): ExitActions {
   const navigation = useAppNavigation();
   const { dialogs, haptics } = useDependencies();
-  const [failure, setFailure] = useState<'length' | 'storage' | null>(null);
+  const [failure, setFailure] = useState<{ message: string; draft: Draft } | null>(null);
   // The screen still receives presses while it animates away.
   const hasExited = useRef(false);
+
+  /** Shows message until the draft next changes. */
+  function reportFailure(message: string): void {
+    setFailure({ message, draft: editor.getLatestDraft() });
+  }
 
   function closeScreen(): void {
     if (!hasExited.current) navigation.pop();
@@ -40,11 +46,12 @@ export function useExitActions(editor: DraftEditor, { stopDictation }: Dictation
     await stopDictation();
     if (hasExited.current) return;
     const { entryId, baseEntry, text } = editor.getLatestDraft();
-    if (getLengthError(text)) return setFailure('length');
+    const lengthError = getLengthError(text);
+    if (lengthError) return reportFailure(lengthError);
     try {
       editor.saveDraft();
     } catch {
-      return setFailure('storage');
+      return reportFailure(STORAGE_ERROR);
     }
     haptics.playSuccess();
     if (baseEntry) return closeScreen();
@@ -79,14 +86,14 @@ export function useExitActions(editor: DraftEditor, { stopDictation }: Dictation
     try {
       editor.discardDraft();
     } catch {
-      return setFailure('storage');
+      return reportFailure(STORAGE_ERROR);
     }
     closeScreen();
   }
 
   function getSaveError(): string | null {
-    if (editor.hasWriteFailed || failure === 'storage') return STORAGE_ERROR;
-    return failure === 'length' ? getLengthError(editor.draft.text) : null;
+    if (failure?.draft === editor.draft) return failure.message;
+    return editor.hasWriteFailed ? STORAGE_ERROR : null;
   }
 
   return { saveError: getSaveError(), saveEntry, closeEditor, confirmDiscard };

@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { hasCrisisLanguage } from '@faith-journal/domain/safety/has-crisis-language';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AiConsentSheet } from '../../components/ai-consent-sheet';
 import { EntryVerses } from '../../components/entry-verses';
@@ -8,31 +8,15 @@ import type { StackScreenProps } from '../../route-params';
 import { useAccount } from '../../state/account-context';
 import { answerAiConsent } from '../../state/entry-actions';
 import { useEntry } from '../../state/use-entries';
-import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ScrollScreen } from '../../ui/scroll-screen';
-import { useTheme } from '../../ui/theme';
-import { useLargeText } from '../../ui/use-large-text';
+import { useHasElapsed } from '../../ui/use-has-elapsed';
+import { SavedHeading } from './saved-heading';
 import { useNeedsAiConsent } from './use-needs-ai-consent';
 
-function SavedHeading(): ReactElement {
-  const { colors } = useTheme();
-  const isLargeText = useLargeText();
-  return (
-    <View style={styles.heading}>
-      <View style={styles.confirmation}>
-        {!isLargeText && <Check size={15} color={colors.accent} />}
-        <AppText variant="overline" color="accent" style={styles.fill}>
-          Saved to your journal
-        </AppText>
-      </View>
-      <AppText role="heading" variant="display">
-        Words for this moment
-      </AppText>
-    </View>
-  );
-}
+/** Done and the consent buttons appear where Save was, under the second tap of a double tap. */
+const INPUT_DELAY_MS = 400;
 
 export function RecommendationsScreen({
   navigation,
@@ -41,8 +25,16 @@ export function RecommendationsScreen({
   const account = useAccount();
   const entry = useEntry(route.params.entryId);
   const needsAiConsent = useNeedsAiConsent(entry);
+  const isInteractive = useHasElapsed(INPUT_DELAY_MS);
+  const text = entry?.text ?? '';
+  // Beside the safety card, the helpline is the main action.
+  const doneVariant = useMemo(() => (hasCrisisLanguage(text) ? 'soft' : 'primary'), [text]);
   const doneButton = (
-    <Button label="Done" onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />
+    <Button
+      variant={doneVariant}
+      label="Done"
+      onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+    />
   );
 
   if (!entry) {
@@ -53,7 +45,7 @@ export function RecommendationsScreen({
     );
   }
   return (
-    <View style={styles.fill}>
+    <View style={[styles.fill, !isInteractive && styles.inert]}>
       <View aria-hidden={needsAiConsent} style={styles.fill}>
         <ScrollScreen footer={doneButton}>
           <SavedHeading />
@@ -73,6 +65,5 @@ export function RecommendationsScreen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  heading: { gap: 2, paddingTop: 4 },
-  confirmation: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  inert: { pointerEvents: 'box-only' },
 });
