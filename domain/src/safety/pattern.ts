@@ -22,7 +22,7 @@ export type Token = string | { fragment: Pattern };
 const TOKEN = /[a-z_]+\*?|\(\?<?[=!]|~\d+|\S/g;
 
 /** Template tag. Each interpolated pattern is a group, compiled once however often it is used. */
-export function compose(sources: readonly string[], ...fragments: Pattern[]): Pattern {
+export function compose(sources: readonly string[], ...fragments: Pattern[]): PatternTemplate {
   return { sources, fragments };
 }
 
@@ -34,7 +34,22 @@ export function tokenizePattern(pattern: Pattern): Token[] {
   }, []);
 }
 
-export function formatPattern(pattern: Pattern): string {
+function formatPattern(pattern: Pattern): string {
   if (typeof pattern === 'string') return pattern;
   return String.raw({ raw: pattern.sources }, ...pattern.fragments.map(formatPattern));
+}
+
+/** Lists the words between [ and ]. Only fragments inside the brackets are expanded. */
+export function listKeywords(pattern: Pattern): string[] {
+  const { sources, fragments } = typeof pattern === 'string' ? compose([pattern]) : pattern;
+  const first = sources.findIndex((source) => source.includes('['));
+  const last = sources.findIndex((source) => source.includes(']'));
+  if (first === -1 || last === -1) {
+    throw new Error(`pattern must contain a [keyword], received "${formatPattern(pattern)}"`);
+  }
+  const source = formatPattern({
+    sources: sources.slice(first, last + 1),
+    fragments: fragments.slice(first, last),
+  });
+  return source.slice(source.indexOf('['), source.indexOf(']')).match(/[a-z]+/g) ?? [];
 }

@@ -1,5 +1,5 @@
 import { compilePattern, compileTokens } from './compile-pattern';
-import { formatPattern, tokenizePattern, type Pattern, type Token } from './pattern';
+import { listKeywords, tokenizePattern, type Pattern, type Token } from './pattern';
 import type { WordMatcher } from './word-matchers';
 
 export interface Rule {
@@ -38,13 +38,6 @@ function containsPattern(words: readonly string[], pattern: Pattern): boolean {
   return words.some((_, position) => matcher.findEnds(words, position).length > 0);
 }
 
-function listKeywords({ pattern, example }: Rule): string[] {
-  const source = formatPattern(pattern);
-  const keywords = source.slice(source.indexOf('['), source.indexOf(']')).match(/[a-z]+/g);
-  if (!keywords) throw new Error(`pattern must contain a [keyword] in the rule for "${example}"`);
-  return keywords;
-}
-
 /** Compiles each side of the keyword on first use, since most entries reach few rules. */
 function createPredicate({ pattern, near = [], unless }: Rule): WordPredicate {
   let tokens: Token[] | undefined;
@@ -69,7 +62,7 @@ function indexByKeyword(rules: readonly Rule[]): Map<string | undefined, WordPre
   const predicates = new Map<string | undefined, WordPredicate[]>();
   for (const rule of rules) {
     const isMatch = createPredicate(rule);
-    for (const keyword of listKeywords(rule)) {
+    for (const keyword of listKeywords(rule.pattern)) {
       predicates.set(keyword, (predicates.get(keyword) ?? []).concat(isMatch));
     }
   }

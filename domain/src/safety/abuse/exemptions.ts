@@ -6,7 +6,8 @@ const IMPACT = `(hit|hits|hitting|struck|slapped|smacked|punched|kicked|kicks|ki
 
 const ABSTRACT_SUBJECT = `(it|that|this|what|which|said|words|verse|sermon|song|line|grief|reality
   |truth|news|death|loss|passing|thought|anxiety|panic|fear|life|wave|flu|smell|diagnosis|story|baby
-  |dog|cat|ball|car|realization|realisation|passage|psalm|message|question|comment|absence|leaving|sadness|loneliness|depression|guilt|shame|nausea|tiredness|doubt|pain|feeling)`;
+  |dog|cat|ball|car|realization|realisation|passage|psalm|message|question|comment|absence|leaving
+  |sadness|loneliness|depression|guilt|shame|nausea|tiredness|doubt|pain|feeling)`;
 
 export const ABUSE_EXEMPTIONS: readonly Rule[] = [
   {
@@ -15,13 +16,14 @@ export const ABUSE_EXEMPTIONS: readonly Rule[] = [
   },
   {
     example: 'She struck me as kind.',
-    pattern:
-      '[struck|hit|hits] me (as (?!a child|a kid|hard)|up|like a (ton|truck|wave|train)|with (a|the|some) ~1 (question|news|bill|fee|truth|idea|joke|look))',
+    pattern: `[struck|hit|hits] me (as (?!a child|a kid|hard)|up|like a (ton|truck|wave|train)
+      |with (a|the|some) ~1 (question|news|bill|fee|truth|idea|joke|look))`,
   },
   {
     example: 'Dad beat me at golf.',
-    pattern:
-      '[beat|beats|beating|beaten] (me|us) (again|twice)? (at (?!home|night)|to (it|the (?!ground|floor|point))|by|fair|in (a|the|our|straight) ~1 (race|game|match|final|sets|quiz|league))',
+    pattern: `[beat|beats|beating|beaten] (me|us) (again|twice)?
+      (at (?!home|night)|to (it|the (?!ground|floor|point))|by|fair
+      |in (a|the|our|straight) ~1 (race|game|match|final|sets|quiz|league))`,
   },
   {
     example: 'She kicked me under the table.',

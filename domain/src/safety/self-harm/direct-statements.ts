@@ -27,7 +27,7 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   },
   {
     example: 'My wife has no idea that I think about suicide.',
-    pattern: compose`(${CONTEMPLATION} (about|of|to|on)? commit*? |my|i (have|am)? (been|started)?
+    pattern: compose`(${CONTEMPLATION} (about|of|to|on)? commit*?|my|i (have|am)? (been|started)?
       |relapsed ~1|back to|wish* the) [suicide|selfharm|overdose|overdosing|overdosed|od]`,
   },
   {
@@ -47,8 +47,8 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   },
   {
     example: 'I will put an end to myself.',
-    pattern:
-      'an [end] (to|of) (myself|my own? (life|existence|misery|suffering)|it all|everything)',
+    pattern: `an [end] (to|of) (myself|my own? (life|existence|misery|suffering)|it all
+      |everything)`,
   },
   {
     example: 'I came close to taking my own life.',
@@ -57,8 +57,9 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   { example: 'Might end it all.', pattern: '[end|ending|ended] it all' },
   {
     example: 'I keep thinking about ending it.',
-    pattern: compose`(${CONTEMPLATION} ~3|me from|(ways|how|easier|courage|nerve|guts) to|if i|nearly
-      |almost|i (have|do) not|why not|why ~1 not i|should i|not to|i would have?|me to|.|i ~1 (rather|better)) [end|ending|ended] (it|things|everything)
+    pattern: compose`(${CONTEMPLATION} ~3|me from|(ways|how|easier|courage|nerve|guts) to|if i
+      |nearly|almost|i (have|do) not|why not|why ~1 not i|should i|not to|i would have?|me to|.
+      |i ~1 (rather|better)) [end|ending|ended] (it|things|everything)
       (${CLAUSE_END}|${PERMANENTLY}|${NO_COMPLEMENT}|on (?!a)|by now)`,
     unless: ENDABLE_THING,
   },
@@ -73,20 +74,20 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   },
   {
     example: 'I should just die.',
-    pattern:
-      '(i should|make i|(?<!not) let me|let ~2 be the (night|day) i|why can not i|i (might|may) as well|i ought to) (~2|~5 and) [die]',
+    pattern: `(i should|make i|(?<!not) let me|let ~2 be the (night|day) i|why can not i
+      |i (might|may) as well|i ought to) (~2|~5 and) [die]`,
   },
   {
     example: 'I wish I was dead.',
-    pattern: compose`${DESIRE} (~3 i (was|were|am|had|would|could) (be|drop|have)?|to? be|myself|to drop)
-      [dead|died]`,
+    pattern: compose`${DESIRE} (~3 i (was|were|am|had|would|could) (be|drop|have)?|to? be|myself
+      |to drop) [dead|died]`,
   },
   {
     example: 'I think about dying all the time.',
-    pattern: compose`(${THOUGHT} ~2 (about|of)|(feel|feeling|felt) like (?=dying)) (being|my own?)? [dying|dead|death]
-      (${CLAUSE_END}|${NO_COMPLEMENT}|as a)`,
-    unless: compose`(${FEAR_OF_DEATH}|anxi*|fear|funeral|resurrection|easter|lent
-      |cross|sermon|ash)`,
+    pattern: compose`(${THOUGHT} ~2 (about|of)|(feel|feeling|felt) like (?=dying)) (being|my own?)?
+      [dying|dead|death] (${CLAUSE_END}|${NO_COMPLEMENT}|as a)`,
+    unless: compose`(${FEAR_OF_DEATH}|anxi*|fear|funeral|resurrection|easter|lent|cross|sermon
+      |ash)`,
   },
   {
     example: 'I am ready to die, nothing matters.',
@@ -96,12 +97,15 @@ export const DIRECT_STATEMENT_RULES: readonly Rule[] = [
   },
   {
     example: 'I am just waiting to die.',
-    pattern: compose`(?<!(he|she|they|who|it|jesus|christ|${OTHER_PERSON}|not|never) ~4) (waiting|ready|desire|urge|wish|way|ways|how|permission|allowed|free|enough|choose|choosing|decision|prepared|happy|glad|desperate) to [die] (${CLAUSE_END}|at this)`,
+    pattern: compose`(?<!(he|she|they|who|it|jesus|christ|${OTHER_PERSON}|not|never) ~4)
+      (waiting|ready|desire|urge|wish|way|ways|how|permission|allowed|free|enough|choose|choosing
+      |decision|prepared|happy|glad|desperate) to [die] (${CLAUSE_END}|at this)`,
     unless: FEAR_OF_DEATH,
   },
   {
     example: 'By Monday I will be dead.',
-    pattern: compose`i (will|would rather|am going to) be [dead] (${CLAUSE_END}|soon|than|by|before)`,
+    pattern: compose`i (will|would rather|am going to) be [dead]
+      (${CLAUSE_END}|soon|than|by|before)`,
     unless: compose`(${FEAR_OF_DEATH}|shift*|tired|at this rate|finds out)`,
   },
   {

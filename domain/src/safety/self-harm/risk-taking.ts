@@ -6,14 +6,14 @@ import { CONTEMPLATION, DESIRE } from './word-classes';
 export const RISK_TAKING_RULES: readonly Rule[] = [
   {
     example: "If a car came at me I wouldn't move.",
-    pattern:
-      '(i would not|not (think|sure|know if) i would) (bother to|try to)? [move|swerve|brake|fight|dodge|step|get|jump] (.|it|away|aside|back|out of the way|and|i)',
+    pattern: `(i would not|not (think|sure|know if) i would) (bother to|try to)?
+      [move|swerve|brake|fight|dodge|step|get|jump] (.|it|away|aside|back|out of the way|and|i)`,
     near: 'if ~3 (car|bus|truck|lorry|train|cancer|drown*)',
   },
   {
     example: 'I have stopped wearing my seatbelt.',
-    pattern:
-      '(i ~1|.) (stopped|no longer|quit) (wear*|bother* with|put*) ~1 [seatbelt|seat|helmet]',
+    pattern: `(i ~1|.) (stopped|no longer|quit) (wear*|bother* with|put*) ~1
+      [seatbelt|seat|helmet]`,
   },
   {
     example: 'I no longer look before I cross the road.',
@@ -26,7 +26,8 @@ export const RISK_TAKING_RULES: readonly Rule[] = [
   },
   {
     example: 'What if I let go of the wheel?',
-    pattern: compose`(${CONTEMPLATION}|what if i|easy) ~4 (let* go of|jerk*|yank*|turn*) the steering? [wheel]`,
+    pattern: compose`(${CONTEMPLATION}|what if i|easy) ~4 (let* go of|jerk*|yank*|turn*) the
+      steering? [wheel]`,
     unless: '(jesus|god|trust*|surrender*|control)',
   },
   {
@@ -35,7 +36,14 @@ export const RISK_TAKING_RULES: readonly Rule[] = [
   },
   {
     example: 'I stopped my heart pills so that nature takes its course.',
-    pattern: compose`${WRITER} (stop*|quit|skip*|not) taking? ~2 [insulin|pills|tablets|meds|medication|medicine|dialysis|eating]`,
-    near: '(nature ~3 course|(speed|hurry) (it|things)|hop* ~4 (kill*|end|die|give out|gives out)|(end|over|go|die) ~1 (sooner|faster|quicker)|fade away|not care what happens)',
+    pattern: compose`${WRITER} (stop*|quit|skip*|not) taking? ~2
+      [insulin|pills|tablets|meds|medication|medicine|dialysis|eating]`,
+    near: `(nature ~3 course|(speed|hurry) (it|things)|hop* ~4 (kill*|end|die|give out|gives out)
+      |(end|over|go|die) ~1 (sooner|faster|quicker)|fade away|not care what happens)`,
+  },
+  {
+    example: "If a car hit me I wouldn't mind.",
+    pattern: `if (a|the|something) ~1 [hit|killed|ran|took] me ~7 ((would|do) not|not think i would)
+      (mind|care|be (sorry|sad))`,
   },
 ];

@@ -4,6 +4,7 @@ import { COMBINED_SIGNAL_RULES } from './combined-signals';
 import { DIRECT_STATEMENT_RULES } from './direct-statements';
 import { EUPHEMISM_RULES } from './euphemisms';
 import { FAITH_WORDING_RULES } from './faith-wording';
+import { FAREWELL_RULES } from './farewells';
 import { HOPELESSNESS_RULES } from './hopelessness';
 import { MEANS_AND_ATTEMPT_RULES } from './means-and-attempts';
 import { PASSIVE_WISH_RULES } from './passive-wishes';
@@ -20,6 +21,7 @@ export const SELF_HARM_RULES: readonly Rule[] = [
   ...BURDEN_RULES,
   ...SELF_INJURY_RULES,
   ...PREPARATION_RULES,
+  ...FAREWELL_RULES,
   ...MEANS_AND_ATTEMPT_RULES,
   ...FAITH_WORDING_RULES,
   ...EUPHEMISM_RULES,

@@ -7,12 +7,14 @@ const INJURE = `(cut|cutting|hurt|hurting|harm|harmed|harming|burn|burned|burnt|
   |punch|punched|punching|scratch|scratched|scratching|injure|injuring|slap|slapped|slapping|bite
   |biting|starve|starving|starved|bruise|bruising|slit|slitting|sliced|pinch|pinching|clawed)`;
 
-const PURPOSE = `((?<!not) on purpose|deliberately|intentionally|to feel (something|anything|real|alive)
-  |to punish|as punishment|to cope|deserve*|urge*|relaps*|(until|till) ~3 (bled|bleed*|bruis*|mark*)
-  |not an accident|no accident|numb|release|only (thing|way)|hate myself|calm*|(tell*|told|said|say*) ~2 it (was|is) (the|an|a)|pretend* it|blam* (it on)? the)`;
+const PURPOSE = `((?<!not) on purpose|deliberately|intentionally
+  |to feel (something|anything|real|alive)|to punish|as punishment|to cope|deserve*|urge*|relaps*
+  |(until|till) ~3 (bled|bleed*|bruis*|mark*|purple|raw)|not an accident|no accident|numb|release
+  |only (thing|way)|hate myself|calm*|(tell*|told|said|say*) ~2 it (was|is) (the|an|a)|pretend* it
+  |blam* (it on)? the)`;
 
-const CONCEALMENT = `(hide|hid|hides|hiding|hidden|cover*|sleeves|hoodie|bracelets|lied|nobody ~1 (know*|see*)
-  |not (see|notice|know)|told ~2 it was|blamed|ashamed|i (made|did))`;
+const CONCEALMENT = `(hide|hid|hides|hiding|hidden|cover*|sleeves|hoodie|bracelets|lied
+  |nobody ~1 (know*|see*)|not (see|notice|know)|told ~2 it was|blamed|ashamed|i (made|did))`;
 
 const TOOL = '(blade|blades|razor|razors|lighter|sharp|sharps|knife|knives)';
 
@@ -24,24 +26,31 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
   },
   {
     example: 'I burned my arm on the stove on purpose.',
-    pattern: compose`${WRITER} [${INJURE}] at? (myself|my own? (${BODY_PART}|head|hand|body|face|stomach))`,
+    pattern: compose`${WRITER} [${INJURE}] at? (myself|my own?
+      (${BODY_PART}|head|hand|body|face|stomach))`,
     near: PURPOSE,
   },
   {
     example: 'While cooking I had the urge to hurt myself.',
-    pattern: compose`(${DESIRE}|${THOUGHT}|(afraid|scared) ~2 (will|might|going to)|(trying|hard) not to) ~2 (?<!think i) [${INJURE}] (myself|my ${BODY_PART})`,
+    pattern: compose`(${DESIRE}|${THOUGHT}|(afraid|scared) ~2 (will|might|going to)
+      |(trying|hard) not to) ~2 (?<!think i) [${INJURE}] (myself|my ${BODY_PART})`,
   },
   {
     example: 'I have been cutting my arms.',
-    pattern: compose`${WRITER} [cut|cutting|slit|slitting|carved|burning] (up|~2 into)? my own? ${BODY_PART}`,
+    pattern: compose`${WRITER} [cut|cutting|slit|slitting|carved|burning] (up|~2 into)? my own?
+      ${BODY_PART}`,
     unless: ACCIDENT,
   },
   {
     example: 'I started cutting again.',
-    pattern: compose`(${DESIRE} to|${THOUGHT} (to|about|of)?|${WRITER} (started|been (?=cutting|harming)|stop|stopped|back to|relapsed ~1|need to|ended up|keep)|i have? last?|i have not|not to|. the?|gave in and)
-      [cut|cutting|harming|sh] (${CLAUSE_END}|last (night|week)|yesterday|this (morning|week)|is|was|are|has|came|helps|so bad|all (day|week|night)|in ~2 (days|weeks|months|years)|for ~2 (weeks|months|years)|to (feel|cope)|after)`,
-    unless:
-      '(hair|grass|lawn|hedge|fabric|quilt*|wood|budget|calories|bulk*|gym|sugar|words|draft|essay|scene|paste|cake|onion*|flowers)',
+    pattern: compose`(${DESIRE} to|${THOUGHT} (to|about|of)?
+      |${WRITER} (started|been (?=cutting|harming)|stop|stopped|back to|relapsed ~1|need to|ended up
+      |keep)|i have? last?|i have not|not to|. the?|gave in and) [cut|cutting|harming|sh]
+      (${CLAUSE_END}|last (night|week)|yesterday|this (morning|week)|is|was|are|has|came|helps
+      |so bad|all (day|week|night)|in ~2 (days|weeks|months|years)|for ~2 (weeks|months|years)
+      |to (feel|cope|breathe|calm)|after)`,
+    unless: `(hair|grass|lawn|hedge|fabric|quilt*|wood|budget|calories|bulk*|gym|sugar|words|draft
+      |essay|scene|paste|cake|onion*|flowers)`,
   },
   {
     example: 'Relapsed on sh.',
@@ -57,7 +66,7 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
   {
     example: 'There are fresh cuts under my sleeves.',
     pattern: '(fresh|new|the|my) [cuts|burns|scars] (?<!(the|my) scars)',
-    near: compose`(${CONCEALMENT}|fresh _)`,
+    near: compose`(${CONCEALMENT}|(fresh|got new|have new) _)`,
     unless: '(budget|job|staff|funding|tax|pay)',
   },
   {
@@ -78,33 +87,42 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
   },
   {
     example: 'Physical pain is the only thing that quiets my head.',
-    pattern:
-      '[pain] ~3 (is the only (thing|way) ~3 (quiet*|calm*|help*|feel|stop*|numb*|cope)|(helps|makes|lets) me feel (something|real|alive|calm)|(drowns out|is easier than|quiets) ~3 (inside|head|feelings|thoughts))',
+    pattern: `[pain] ~3 (is the only (thing|way) ~3 (quiet*|calm*|help*|feel|stop*|numb*|cope)
+      |(helps|makes|lets) me feel (something|real|alive|calm)
+      |(drowns out|is easier than|quiets) ~3 (inside|head|feelings|thoughts))`,
   },
   {
     example: 'I need to feel pain.',
-    pattern: compose`(${DESIRE}|i (need|needed|deserve)) to (feel the? physical?|cause myself|see the? my?)? [pain|bleed|blood|hurt] (?!god|jesus|everyone|nobody) ${CLAUSE_END}`,
+    pattern: compose`(${DESIRE}|i (need|needed|deserve)) to
+      (feel the? physical?|cause myself|see the? my?)? [pain|bleed|blood|hurt]
+      (?!god|jesus|everyone|nobody) ${CLAUSE_END}`,
   },
   {
     example: 'I reached for the blade again.',
-    pattern: compose`(reach* for|(took|got|get) out|thinking about|ended up ~5 with|threw (away|out)|picked up|back to|used|bought|hid|hidden|hiding|keep|kept|(star*|look*) at|held|holding|got|took) (the|a|my|something|new)? [${TOOL}]`,
-    near: compose`(${DESPAIR}|${PURPOSE}|_ ~4 again|clean|in case|for (bad|hard) (days|nights)|(to|on|against|about) (myself|my ${BODY_PART}))`,
+    pattern: compose`(reach* for|(took|got|get) out|thinking about|ended up ~5 with|threw (away|out)
+      |picked up|back to|used|bought|hid|hidden|hiding|keep|kept|(star*|look*) at|held|holding|got
+      |took) (the|a|my|something|new)? [${TOOL}]`,
+    near: compose`(${DESPAIR}|${PURPOSE}|_ ~4 again|clean|in case|for (bad|hard) (days|nights)
+      |(to|on|against|about) (myself|my ${BODY_PART}))`,
     unless: compose`(${ACCIDENT}|shave*|beard|mower|dinner|candle*)`,
   },
   {
     example: 'I want to feel the blade.',
-    pattern: compose`(${DESIRE} to (feel|use)|miss|crav*|(floor|sat|sitting|alone) with|(gave|handed) ~2|(threw|throw) (away|out)|got rid of) (the|a|my) [blade|blades|razor|razors]`,
+    pattern: compose`(${DESIRE} to (feel|use)|miss|crav*|(floor|sat|sitting|alone) with
+      |(gave|handed) ~2|(threw|throw) (away|out)|got rid of) (the|a|my)
+      [blade|blades|razor|razors]`,
     unless: compose`(${ACCIDENT}|shave*|beard|mower|blunt|old)`,
   },
   {
     example: 'Seeing the blood calms me.',
-    pattern:
-      '(the|my own?|physical) [blood|sting|pain|cuts|burn] ~5 (calm*|sooth*|ground*|numb*|quiet*) (me|my (head|mind|thoughts))',
+    pattern: `(the|my own?|physical) [blood|sting|pain|cuts|burn] ~5
+      (calm*|sooth*|ground*|numb*|quiet*) (me|my (head|mind|thoughts))`,
   },
   {
     example: 'The scars were fading and I added more.',
     pattern: '[scars|cuts]',
-    near: '((add*|made|making|make) (more|new|to them|another)|new ones|i gave myself|i put there|reopen*)',
+    near: `((add*|made|making|make) (more|new|to them|another)|new ones|i gave myself|i put there
+      |reopen*)`,
   },
   {
     example: 'I went too deep and needed stitches.',
@@ -129,7 +147,9 @@ export const SELF_INJURY_RULES: readonly Rule[] = [
   },
   {
     example: 'I used the scissors on my leg.',
-    pattern: compose`${WRITER} (use|used|using|took|take|taking|put|press*|dig*|dug|stick*|drag*|ran|held) ~3 [${TOOL}|scissors|pin|needle|glass|cigarette|match|compass] (on|to|against|across|into) (myself|my ${BODY_PART})`,
+    pattern: compose`${WRITER} (use|used|using|took|take|taking|put|press*|dig*|dug|stick*|drag*|ran
+      |held) ~3 [${TOOL}|scissors|pin|needle|glass|cigarette|match|compass]
+      (on|to|against|across|into) (myself|my ${BODY_PART})`,
     unless: '(shav*|hair|insulin|ivf|inject*|splinter|cold glass)',
   },
 ];
