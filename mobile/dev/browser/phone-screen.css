@@ -22,25 +22,27 @@ body::before {
   pointer-events: none;
 }
 
-/* Dark on a light backdrop and light on a dark one. The app's StatusBar style has no effect. */
+/* Black on a light backdrop and white on a dark one. The app's StatusBar style has no effect. */
 html::after,
 body::before {
-  mix-blend-mode: difference;
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
 }
 
+/* Time. Quotes and spaces in the mask are percent-encoded so that it survives bundling. */
 body::before {
-  content: '9:41';
+  content: '';
   top: 3px;
-  left: calc(50% - 12px);
-  color: white;
-  font: 600 12px / 1.15 var(--system-font);
+  left: calc(50% - 13px);
+  height: 13px;
+  aspect-ratio: 2;
+  mask: url('data:image/svg+xml,<svg%20xmlns=%22http://www.w3.org/2000/svg%22%20viewBox=%220%200%2036%2018%22><text%20y=%2215%22%20font-family=%22Helvetica,Arial%22%20font-size=%2217%22%20font-weight=%22600%22>9:41</text></svg>');
 }
 
 @media (width > 320px) {
   body::before {
     top: 21px;
     left: 50px;
-    font-size: 17px;
+    height: 18px;
   }
 
   /* Camera cutout */
@@ -62,6 +64,5 @@ body::before {
     width: 134px;
     height: 5px;
     border-radius: 3px;
-    background: white;
   }
 }
