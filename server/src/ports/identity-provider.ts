@@ -1,7 +1,7 @@
 /** iOS signs in natively, under the bundle ID. Android uses the web flow, under the Services ID. */
 export type SignInFlow = 'native' | 'web';
 
-export interface Identity {
+interface Identity {
   userId: string;
   nonce: string;
 }

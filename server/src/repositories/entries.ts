@@ -18,6 +18,12 @@ type EntryQuery = (
 const ContentSchema = v.omit(EntrySchema, ['id', 'writeIds', 'recommendations']);
 const NEWEST_FIRST = [desc(entries.localDate), desc(entries.createdAt), desc(entries.id)];
 
+// A subquery forces one key lookup for each entry. A join scans all of the user's recommendations.
+const ENCRYPTED_ITEMS = sql<Buffer | null>`(
+  select ${recommendations.encryptedItems} from ${recommendations}
+  where ${eq(recommendations.userId, entries.userId)} and ${eq(recommendations.entryId, entries.id)}
+)`;
+
 /** Returns a prepared query for the user's records that match filter. `limit` is optional. */
 function createEntryQuery(statementName: string, filter: SQL, order: SQL[] = []): EntryQuery {
   const getStatement = memoize((connection: Connection) =>
@@ -26,13 +32,9 @@ function createEntryQuery(statementName: string, filter: SQL, order: SQL[] = [])
         id: entries.id,
         writeIds: entries.writeIds,
         encryptedContent: entries.encryptedContent,
-        encryptedItems: recommendations.encryptedItems,
+        encryptedItems: ENCRYPTED_ITEMS,
       })
       .from(entries)
-      .leftJoin(
-        recommendations,
-        and(eq(recommendations.userId, entries.userId), eq(recommendations.entryId, entries.id)),
-      )
       .where(and(eq(entries.userId, sql.placeholder('userId')), filter))
       .orderBy(...order)
       .limit(sql.placeholder('limit'))

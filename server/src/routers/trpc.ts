@@ -13,7 +13,7 @@ import type { ServerDependencies } from '../services/server-dependencies';
 import { authenticateSession } from '../services/sessions';
 import { formatError } from './format-error';
 
-export interface RequestContext {
+interface RequestContext {
   dependencies: ServerDependencies;
   /** Empty when the request has no bearer token. */
   sessionToken: string;
