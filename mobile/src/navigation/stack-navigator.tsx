@@ -9,6 +9,9 @@ import { GuidedPrayerScreen } from '../features/guided-prayer/guided-prayer-scre
 import { HelplinesScreen } from '../features/helplines/helplines-screen';
 import { CalendarScreen } from '../features/journal/calendar-screen';
 import { RecommendationsScreen } from '../features/recommendations/recommendations-screen';
+import { SettingsScreen } from '../features/settings/settings-screen';
+import { ThemeSettingsScreen } from '../features/settings/theme-settings-screen';
+import { TranslationSettingsScreen } from '../features/settings/translation-settings-screen';
 import { VerseDetailScreen } from '../features/verse-detail/verse-detail-screen';
 import type { StackParams } from '../route-params';
 import { TabNavigator } from './tab-navigator';
@@ -41,6 +44,9 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="ChapterReader" component={ChapterReaderScreen} />
         <Stack.Screen name="BookPicker" component={BookPickerScreen} />
         <Stack.Screen name="Helplines" component={HelplinesScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="TranslationSettings" component={TranslationSettingsScreen} />
+        <Stack.Screen name="ThemeSettings" component={ThemeSettingsScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );
