@@ -1,7 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Screen } from './screen';
+import { useTheme } from './theme';
 import { SCREEN_PADDING, spacing } from './tokens';
 import { useBottomPadding } from './use-bottom-padding';
 
@@ -20,6 +22,7 @@ export function ScrollScreen({
   contentStyle,
   children,
 }: ScrollScreenProps): ReactElement {
+  const { background } = useTheme().colors;
   const paddingBottom = useBottomPadding();
   return (
     <Screen>
@@ -35,7 +38,12 @@ export function ScrollScreen({
         >
           {children}
         </ScrollView>
-        {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, { paddingBottom }]}>
+            <LinearGradient colors={[`${background}00`, background]} style={styles.fade} />
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </Screen>
   );
@@ -49,6 +57,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_PADDING,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
+  },
+  fade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    right: 0,
+    left: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
   },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.md },
 });

@@ -9,6 +9,7 @@ import { AppText } from '../../ui/app-text';
 import { BrandScreen } from '../../ui/brand-screen';
 import { Button } from '../../ui/button';
 import { radius, sceneColors, spacing } from '../../ui/tokens';
+import { useLargeText } from '../../ui/use-large-text';
 
 const FAILURE_MESSAGES: Partial<Record<SignInStatus, string>> = {
   offline: "Can't reach sign-in, try again",
@@ -21,6 +22,7 @@ export function SignInScreen({ isSessionExpired }: { isSessionExpired: boolean }
   const { signIn } = useSession();
   const signInStatus = useSignInStatus();
   const message = FAILURE_MESSAGES[signInStatus] ?? (isSessionExpired ? EXPIRED_MESSAGE : null);
+  const isLargeText = useLargeText();
   useAnnouncement(message);
   const startSignIn = (): void => void signIn();
 
@@ -28,8 +30,8 @@ export function SignInScreen({ isSessionExpired }: { isSessionExpired: boolean }
     <BrandScreen>
       <View style={styles.message}>
         {message === null ? (
-          <AppText variant="title" color="sceneText" isCentered>
-            {'Bring how you feel.\nLet Scripture meet you there.'}
+          <AppText variant="title" color="sceneText" isCentered maxFontSizeMultiplier={1.2}>
+            {'Bring how you feel.\nLet Scripture meet\u00a0you\u00a0there.'}
           </AppText>
         ) : (
           <View style={styles.alert}>
@@ -45,8 +47,8 @@ export function SignInScreen({ isSessionExpired }: { isSessionExpired: boolean }
         <SignInButton onPress={startSignIn} />
       )}
       <View style={styles.privacyNote}>
-        <Lock size={14} color={sceneColors.textMuted} />
-        <AppText variant="caption" color="sceneTextMuted" style={styles.privacyText}>
+        {!isLargeText && <Lock size={14} color={sceneColors.textMuted} />}
+        <AppText variant="caption" color="sceneTextMuted" isCentered style={styles.privacyText}>
           Your journal is private to your account
         </AppText>
       </View>
