@@ -15,7 +15,7 @@ export function TopBar({ leading, trailing, children }: TopBarProps): ReactEleme
     <View style={styles.bar}>
       <View style={styles.controls}>{leading}</View>
       <View style={styles.center}>{children}</View>
-      <View style={styles.controls}>{trailing}</View>
+      <View style={[styles.controls, styles.trailingControls]}>{trailing}</View>
     </View>
   );
 }
@@ -28,11 +28,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_PADDING,
     paddingVertical: spacing.xs,
   },
+  // Both sides are two controls wide, so that children stay centred.
   controls: {
     flexDirection: 'row',
     gap: spacing.md,
-    minWidth: MIN_TOUCH_SIZE,
+    minWidth: 2 * MIN_TOUCH_SIZE + spacing.md,
     minHeight: MIN_TOUCH_SIZE,
   },
+  trailingControls: { justifyContent: 'flex-end' },
   center: { flex: 1 },
 });
