@@ -27,6 +27,12 @@ function createProject(platform, otherPlatform, { watchPlugins, ...preset }) {
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`, '<rootDir>/test/config/'],
     setupFiles: [...preset.setupFiles, '<rootDir>/test/app/native-mocks.ts'],
     resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Metro resolves this to the source. In the compiled copy, some callbacks are not worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transform: { ...preset.transform, '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
