@@ -1,13 +1,13 @@
 import { stemmer } from 'stemmer';
 import vocabulary from '../../data/catalog/vocabulary.json';
+import { normalizeSearchText } from '../entries/search-text';
 
 export const MAX_TERM_TOKEN_COUNT = 5;
 
-const APOSTROPHE_PATTERN = /['‘’ʼ`]/g;
-const CLAUSE_SEPARATOR_PATTERN = /[.,;:!?\n…—]/;
+const CLAUSE_SEPARATOR_PATTERN = /[.,;:!?\n—]/;
 /** These pairs are joined, so that the vocabulary can list each as one word. */
 const SPLIT_WORD_PATTERN = /\b(?:no one|no-one|any more|can not|could not|will not)\b/g;
-const WORD_PATTERN = /[a-z0-9à-ÿ]+/g;
+const WORD_PATTERN = /[a-z0-9]+/g;
 
 const NEGATORS = new Set(['not', 'no']);
 /** Tokens that pass a negation on to the next token, as in "no longer feel afraid". */
@@ -36,9 +36,7 @@ function createWordNormalizer(): (word: string) => string {
 /** Returns the tokens of each clause of text. */
 export function tokenizeClauses(text: string): string[][] {
   const normalizeWord = createWordNormalizer();
-  return text
-    .toLowerCase()
-    .replace(APOSTROPHE_PATTERN, '')
+  return normalizeSearchText(text)
     .replace(SPLIT_WORD_PATTERN, (splitWord) => splitWord.replace(/[ -]/, ''))
     .split(CLAUSE_SEPARATOR_PATTERN)
     .map((clause) => (clause.match(WORD_PATTERN) ?? []).map(normalizeWord).filter(Boolean));

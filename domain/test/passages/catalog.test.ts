@@ -26,18 +26,19 @@ const passageLists = [
   ...Object.values(CRISIS_PASSAGES),
   GENERAL_PASSAGES,
 ];
-const phraseLists = SEARCHABLE_TOPICS.map(({ cues, hints, context }) => [
-  ...cues,
-  ...hints,
-  ...context,
-]);
+const phrases = SEARCHABLE_TOPICS.flatMap(({ id, cues, hints, context }) =>
+  [...cues, ...hints, ...context].map((phrase) => ({ id, phrase, term: normalizePhrase(phrase) })),
+);
+const expectedTerms = buildCatalogTerms();
 
 function findDuplicates(values: readonly string[]) {
-  return values.filter((value, index) => values.indexOf(value) !== index);
+  return values
+    .toSorted()
+    .filter((value, index, sortedValues) => value === sortedValues[index - 1]);
 }
 
-function countTokens(phrase: string) {
-  return normalizePhrase(phrase).split(' ').filter(Boolean).length;
+function countWords(text: string) {
+  return text.split(' ').filter(Boolean).length;
 }
 
 describe('catalog passages', () => {
@@ -126,27 +127,23 @@ describe('catalog topics', () => {
 
 describe('catalog phrases', () => {
   it('match the output of npm run build:catalog', () => {
-    expect(catalogTerms).toEqual(buildCatalogTerms());
+    expect(catalogTerms).toEqual(expectedTerms);
   });
 
   it('are short enough to be matched', () => {
-    expect(
-      phraseLists.flat().filter((phrase) => countTokens(phrase) > MAX_TERM_TOKEN_COUNT),
-    ).toEqual([]);
+    expect(phrases.filter(({ term }) => countWords(term) > MAX_TERM_TOKEN_COUNT)).toEqual([]);
   });
 
   // Without its stop words, "get even" would match every "get".
   it('do not shrink to a single word when stop words are removed', () => {
-    const shrunkPhrases = phraseLists
-      .flat()
-      .filter((phrase) => countTokens(phrase) < Math.min(phrase.split(' ').length, 2));
+    const shrunkPhrases = phrases.filter(
+      ({ phrase, term }) => countWords(term) < Math.min(countWords(phrase), 2),
+    );
 
     expect(shrunkPhrases).toEqual([]);
   });
 
   it('are distinct within a topic after stemming', () => {
-    expect(phraseLists.flatMap((phrases) => findDuplicates(phrases.map(normalizePhrase)))).toEqual(
-      [],
-    );
+    expect(findDuplicates(phrases.map(({ id, term }) => `${id}: ${term}`))).toEqual([]);
   });
 });
