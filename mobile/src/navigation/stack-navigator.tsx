@@ -5,10 +5,15 @@ import { BookPickerScreen } from '../features/chapter-reader/book-picker-screen'
 import { ChapterReaderScreen } from '../features/chapter-reader/chapter-reader-screen';
 import { CheckInScreen } from '../features/check-in/check-in-screen';
 import { EntryDetailScreen } from '../features/entry-detail/entry-detail-screen';
+import { ExportScreen } from '../features/export/export-screen';
 import { GuidedPrayerScreen } from '../features/guided-prayer/guided-prayer-screen';
 import { HelplinesScreen } from '../features/helplines/helplines-screen';
+import { ImportScreen } from '../features/import/import-screen';
 import { CalendarScreen } from '../features/journal/calendar-screen';
 import { RecommendationsScreen } from '../features/recommendations/recommendations-screen';
+import { CreditsScreen } from '../features/settings/credits-screen';
+import { DeleteAccountScreen } from '../features/settings/delete-account-screen';
+import { PrivacyScreen } from '../features/settings/privacy-screen';
 import { SettingsScreen } from '../features/settings/settings-screen';
 import { ThemeSettingsScreen } from '../features/settings/theme-settings-screen';
 import { TranslationSettingsScreen } from '../features/settings/translation-settings-screen';
@@ -47,6 +52,11 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="TranslationSettings" component={TranslationSettingsScreen} />
         <Stack.Screen name="ThemeSettings" component={ThemeSettingsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -12,8 +12,11 @@ import { listEntries } from './entry-queries';
 import { processInChunks } from './process-in-chunks';
 import { publishWrite } from './publish-write';
 import { listSavedVerseRecords, listSavedVerses, queueSavedVerse } from './saved-verses';
+import { isFirstDownloadComplete } from './sync-status';
 
 type ProgressListener = (processedCount: number, totalCount: number) => void;
+
+export type ImportRecords = Pick<ImportPlan, 'entries' | 'savedVerses'>;
 
 export interface Journal {
   /** Newest first, including unsynced entries. */
@@ -23,6 +26,7 @@ export interface Journal {
   savedVerseRecords: SavedVerseRecord[];
 }
 
+/** Rejects while this phone has only part of the journal. */
 export async function readJournal(
   account: Account,
   onProgress?: ProgressListener,
@@ -37,55 +41,60 @@ export async function readJournal(
   });
   // The chunks only fill the parse cache. A sync between two of them can change the index.
   const currentIndex = entries.getIndex();
-  return {
+  const journal = {
     entries: listEntries(currentIndex, currentIndex.entryKeys),
     savedVerses: listSavedVerses(account),
     savedVerseRecords: listSavedVerseRecords(account),
   };
+  // Checked last, because finding an unreadable value restarts the download.
+  if (!isFirstDownloadComplete(account))
+    throw new Error('readJournal requires a complete download');
+  return journal;
 }
 
 /**
- * Queues the plan's records and resolves the number that failed validation. Rejects when a storage
+ * Queues the plan's records and resolves those that failed validation. Rejects when a storage
  * write fails; the records stored until then are kept.
  */
 export async function importJournal(
   account: Account,
-  plan: Pick<ImportPlan, 'entries' | 'savedVerses'>,
+  plan: ImportRecords,
   moodsByName: ImportOptions['moodsByName'],
   onProgress?: ProgressListener,
-): Promise<{ invalidCount: number }> {
+): Promise<ImportRecords> {
   const { ports, storage } = account;
   const { timeZone } = ports.deviceLocale.getLocaleSettings();
   const createUuid = (): string => ports.idGenerator.createUuid();
   let processedCount = 0;
-  let invalidCount = 0;
 
-  function queueItems<Item>(items: Item[], queueItem: (item: Item) => void): Promise<void> {
-    return processInChunks(items, account.stopSignal, (chunk) => {
+  async function queueItems<Item>(items: Item[], queueItem: (item: Item) => void): Promise<Item[]> {
+    const invalidItems: Item[] = [];
+    await processInChunks(items, account.stopSignal, (chunk) => {
       for (const item of chunk) {
         try {
           queueItem(item);
         } catch (error) {
           if (!v.isValiError(error)) throw error;
-          invalidCount += 1;
+          invalidItems.push(item);
         }
       }
       processedCount += chunk.length;
       onProgress?.(processedCount, plan.entries.length + plan.savedVerses.length);
     });
+    return invalidItems;
   }
 
   try {
-    await queueItems(plan.entries, (entry) =>
+    const entries = await queueItems(plan.entries, (entry) =>
       storage.entries.queueImportedEntry(
         createImportedEntry(entry, { moodsByName, timeZone, createUuid }),
       ),
     );
-    await queueItems(plan.savedVerses, (verse) =>
+    const savedVerses = await queueItems(plan.savedVerses, (verse) =>
       queueSavedVerse(account, createImportedVerse(verse, createUuid)),
     );
+    return { entries, savedVerses };
   } finally {
     publishWrite(account);
   }
-  return { invalidCount };
 }

@@ -67,9 +67,9 @@ it('isolates a rejected entry from the rest of its batch', async () => {
 });
 
 it('skips only the invalid entry', async () => {
-  const result = await importTexts(['A', 'a'.repeat(5001), 'B']);
+  const invalidRecords = await importTexts(['A', 'a'.repeat(5001), 'B']);
 
-  expect(result).toEqual({ invalidCount: 1 });
+  expect(invalidRecords).toMatchObject({ entries: [{ text: 'a'.repeat(5001) }], savedVerses: [] });
   expect(listSortedTexts(device.listEntries())).toEqual(['A', 'B']);
 });
 

@@ -1,0 +1,47 @@
+import Archive from 'lucide-react-native/icons/archive';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/button';
+import { InfoRow } from '../../ui/info-row';
+import { ListGroup } from '../../ui/list-group';
+import { Notice } from '../../ui/notice';
+import { SceneCard } from '../../ui/scene-card';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { ImportHeader } from './import-header';
+
+interface ChooseFileStepProps {
+  isPicking: boolean;
+  onChooseFile: () => void;
+}
+
+export function ChooseFileStep({ isPicking, onChooseFile }: ChooseFileStepProps): ReactElement {
+  return (
+    <ScrollScreen
+      header={<ImportHeader />}
+      footer={
+        <Button icon={FolderOpen} label="Choose a file" isBusy={isPicking} onPress={onChooseFile} />
+      }
+    >
+      <SceneCard
+        sceneKey="fishingHarbor"
+        title="Bring your story with you"
+        message="You’ll see what is in the file before anything is added."
+      />
+      <ListGroup>
+        <InfoRow
+          icon={FileSpreadsheet}
+          label="From Daylio"
+          description="In Daylio, open More, then Export Entries, and choose CSV."
+        />
+        <InfoRow
+          icon={Archive}
+          label="From this app"
+          description="Choose a JSON backup. It also brings back entries you have deleted since."
+        />
+      </ListGroup>
+      <Notice icon={Lock} message="Imported entries are never sent to AI." />
+    </ScrollScreen>
+  );
+}

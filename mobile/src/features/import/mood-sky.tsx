@@ -1,0 +1,75 @@
+import { getMoodLabel, MAX_MOOD } from '@faith-journal/domain/entries/mood';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { AppText } from '../../ui/app-text';
+import { MoodFace } from '../../ui/mood-face';
+import { getMoodPalette } from '../../ui/mood-palette';
+import { useReduceMotion } from '../../ui/reduce-motion';
+import { radius, sceneColors, spacing } from '../../ui/tokens';
+import { useSmallWindow } from '../../ui/use-small-window';
+
+/** Supplies the colours and the sun's height until the user chooses. It is never stored. */
+const PLACEHOLDER_MOOD = 4;
+const FAR_HILL_PATH = 'M0 22q80-34 190-4t200-14V60H0Z';
+const GROUND_PATH = 'M0 52q120-26 230-6t160-4V60H0Z';
+const RISE_TRANSITION: CSSTransitionProperties = {
+  transitionProperty: 'flexGrow',
+  transitionDuration: '350ms',
+};
+
+/** The chosen face as a sun, which stands higher for a higher mood. */
+export function MoodSky({ mood }: { mood: number | undefined }): ReactElement {
+  const skyMood = mood ?? PLACEHOLDER_MOOD;
+  const { skyColors, hillColors, groundColor } = getMoodPalette(skyMood);
+  const faceSize = useSmallWindow() ? 48 : 96;
+  const transition = !useReduceMotion() && RISE_TRANSITION;
+  return (
+    <View style={[styles.card, { backgroundColor: groundColor }]}>
+      <LinearGradient
+        colors={[skyColors.top, skyColors.middle, skyColors.horizon]}
+        style={styles.sky}
+      >
+        <Animated.View style={[transition, { flexGrow: MAX_MOOD - skyMood }]} />
+        <View style={styles.halo}>
+          {mood === undefined ? (
+            <View style={[styles.emptyFace, { width: faceSize, height: faceSize }]} />
+          ) : (
+            <MoodFace mood={mood} size={faceSize} />
+          )}
+        </View>
+        <Animated.View style={[transition, { flexGrow: skyMood }]} />
+        <View aria-hidden style={[styles.hills, { height: faceSize / 2 }]}>
+          <Svg width="100%" height="100%" viewBox="0 0 390 60" preserveAspectRatio="none">
+            <Path d={FAR_HILL_PATH} fill={hillColors[0]} />
+            <Path d={GROUND_PATH} fill={groundColor} />
+          </Svg>
+        </View>
+      </LinearGradient>
+      <AppText variant="label" color="sceneText" isCentered style={styles.label}>
+        {mood === undefined ? 'Choose the closest face' : getMoodLabel(mood)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, overflow: 'hidden', borderRadius: radius.hero },
+  sky: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.sm },
+  halo: {
+    padding: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: sceneColors.controlLight,
+  },
+  emptyFace: {
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: sceneColors.textMuted,
+    borderRadius: radius.pill,
+  },
+  // The 1 pt overlap hides the seam between the hills and the ground.
+  hills: { position: 'absolute', right: 0, bottom: -1, left: 0 },
+  label: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

@@ -1,0 +1,75 @@
+import { formatCount } from '@faith-journal/domain/text/format-count';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../components/use-app-navigation';
+import { useAnnouncement } from '../../state/use-announcement';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+import { ScrollScreen } from '../../ui/scroll-screen';
+import { SCREEN_PADDING, spacing } from '../../ui/tokens';
+import { useBottomPadding } from '../../ui/use-bottom-padding';
+import { ImportHeader } from './import-header';
+import type { ImportReport } from './import-report';
+
+export function ResultStep({ report }: { report: ImportReport }): ReactElement {
+  const { title, message, addedEntryCount, skippedRows } = report;
+  const navigation = useAppNavigation();
+  const paddingBottom = useBottomPadding();
+  const hasSkippedRows = skippedRows.length > 0;
+  const skippedRowsTitle = `${formatCount(skippedRows.length, 'row')} skipped`;
+  useAnnouncement(`${title}. ${hasSkippedRows ? skippedRowsTitle : message}`);
+
+  const summary = (
+    <EmptyState sceneKey="fishingHarbor" title={title} message={message}>
+      {addedEntryCount > 0 ? (
+        <Button
+          isCompact
+          label="Open my journal"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Journal' })}
+        />
+      ) : (
+        <Button isCompact label="Back to Settings" onPress={() => navigation.goBack()} />
+      )}
+    </EmptyState>
+  );
+  if (!hasSkippedRows) return <ScrollScreen header={<ImportHeader />}>{summary}</ScrollScreen>;
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {summary}
+      <AppText role="heading" variant="overline" color="textMuted">
+        {skippedRowsTitle}
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        You can correct the file and import it again. Nothing is added twice.
+      </AppText>
+    </View>
+  );
+  return (
+    <Screen>
+      <ImportHeader />
+      <FlashList
+        data={skippedRows}
+        renderItem={({ item: { location, cause } }) => (
+          <Card accessible style={styles.row}>
+            <AppText variant="smallLabel">{location}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {cause}
+            </AppText>
+          </Card>
+        )}
+        ListHeaderComponent={listHeader}
+        contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.xs, marginBottom: spacing.md },
+  row: { gap: 2, marginBottom: spacing.sm, paddingVertical: spacing.md },
+});
