@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,9 +13,12 @@ import { useBottomPadding } from './use-bottom-padding';
  */
 export function BottomSheet({
   label,
+  footer,
   children,
 }: {
   label: string;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
@@ -27,10 +31,15 @@ export function BottomSheet({
       aria-label={label}
       style={[styles.scrim, { paddingTop: insets.top + spacing.md }]}
     >
+      <StatusBar style="light" />
       <EntranceView style={styles.sheet}>
-        <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <ScrollView
+          bounces={false}
+          contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+        >
           {children}
         </ScrollView>
+        {footer && <View style={[styles.content, styles.footer, { paddingBottom }]}>{footer}</View>}
       </EntranceView>
     </View>
   );
@@ -50,4 +59,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.md, paddingHorizontal: SCREEN_PADDING, paddingTop: radius.hero },
+  footer: { paddingTop: spacing.md },
 }));

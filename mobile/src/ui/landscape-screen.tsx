@@ -15,16 +15,19 @@ interface LandscapeScreenProps {
   skyContent: ReactNode;
   /** Drawn at the bottom centre of the sky, behind the hills. */
   horizonContent?: ReactNode;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
   scrollViewRef?: Ref<ScrollView>;
   /** Content on the ground. */
   children: ReactNode;
 }
 
-/** A full-screen sky above hills. The sky takes the spare height; the whole screen scrolls. */
+/** A full-screen sky above hills. The sky takes the spare height; all but footer scrolls. */
 export function LandscapeScreen({
   mood,
   skyContent,
   horizonContent,
+  footer,
   scrollViewRef,
   children,
 }: LandscapeScreenProps): ReactElement {
@@ -34,34 +37,36 @@ export function LandscapeScreen({
   const paddingBottom = useBottomPadding();
   const backgroundColor = palette.groundColor;
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      bounces={false}
-      style={{ backgroundColor }}
-      contentContainerStyle={styles.content}
-    >
-      <StatusBar style="light" />
-      <LinearGradient
-        colors={[top, middle, horizon]}
-        locations={[0, 0.52, 0.86]}
-        style={[styles.sky, { paddingTop: insets.top }]}
-      >
-        <Stars opacity={horizonContent ? 0.4 : 1} />
-        <View style={styles.horizon}>{horizonContent}</View>
-        <View style={styles.horizon}>
-          <Hills palette={palette} />
+    <View style={[styles.screen, { backgroundColor }]}>
+      <ScrollView ref={scrollViewRef} bounces={false} contentContainerStyle={styles.content}>
+        <StatusBar style="light" />
+        <LinearGradient
+          colors={[top, middle, horizon]}
+          locations={[0, 0.52, 0.86]}
+          style={[styles.sky, { paddingTop: insets.top }]}
+        >
+          <Stars opacity={horizonContent ? 0.4 : 1} />
+          <View style={styles.horizon}>{horizonContent}</View>
+          <View style={styles.horizon}>
+            <Hills palette={palette} />
+          </View>
+          {skyContent}
+        </LinearGradient>
+        <View style={[styles.ground, { backgroundColor }, !footer && { paddingBottom }]}>
+          {children}
         </View>
-        {skyContent}
-      </LinearGradient>
-      <View style={[styles.ground, { backgroundColor, paddingBottom }]}>{children}</View>
-    </ScrollView>
+      </ScrollView>
+      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   content: { flexGrow: 1 },
   sky: { flexGrow: 1, paddingBottom: HILLS_HEIGHT, overflow: 'hidden' },
   horizon: { position: 'absolute', right: 0, bottom: 0, left: 0, alignItems: 'center' },
   // The negative margin hides the seam below the hills.
   ground: { gap: spacing.lg, marginTop: -1, paddingHorizontal: SCREEN_PADDING },
+  footer: { gap: spacing.sm, paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.lg },
 });

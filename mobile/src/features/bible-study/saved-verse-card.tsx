@@ -38,7 +38,7 @@ export function SavedVerseCard({ savedVerse }: { savedVerse: SavedVerse }): Reac
             <Notice
               icon={CloudAlert}
               title="Saved only on this phone"
-              message={`Your account didn’t accept it (${rejectionReason}). Edit the note to try again.`}
+              message={`Your account couldn’t accept this. Change the note to try again.\nDetails: ${rejectionReason}`}
             />
           )}
           <NotePreview savedVerse={savedVerse} />

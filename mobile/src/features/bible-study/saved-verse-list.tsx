@@ -31,37 +31,46 @@ function renderSavedVerse({ item, index }: ListRenderItemInfo<SavedVerse>): Reac
 export function SavedVerseList({ savedVerses }: { savedVerses: SavedVerse[] }): ReactElement {
   const [order, setOrder] = useState<SavedVerseOrder>('date');
   const sortedVerses = useMemo(() => sortSavedVerses(savedVerses, order), [savedVerses, order]);
-  const header = (
-    <View style={styles.header}>
-      <SegmentedControl
-        label="Sort order"
-        options={ORDER_OPTIONS}
-        value={order}
-        onChange={setOrder}
-      />
-      <View style={styles.summary}>
-        <AppText variant="overline" color="textMuted" style={styles.count}>
-          {formatCount(savedVerses.length, 'verse')}
-        </AppText>
-        <SyncChip />
-      </View>
+  const summary = (
+    <View style={styles.summary}>
+      <AppText variant="overline" color="textMuted" style={styles.count}>
+        {formatCount(savedVerses.length, 'verse')}
+      </AppText>
+      <SyncChip />
     </View>
   );
   return (
-    <FlashList
-      data={sortedVerses}
-      keyExtractor={(savedVerse) => formatRefKey(savedVerse.ref)}
-      renderItem={renderSavedVerse}
-      ListHeaderComponent={header}
-      // The default would follow a row to its new position after a change of order.
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
+    <>
+      <View style={styles.orderControl}>
+        <SegmentedControl
+          label="Sort order"
+          options={ORDER_OPTIONS}
+          value={order}
+          onChange={setOrder}
+        />
+      </View>
+      <FlashList
+        // Recycled rows keep their view order, which screen readers follow, so a new order remounts.
+        key={order}
+        data={sortedVerses}
+        keyExtractor={(savedVerse) => formatRefKey(savedVerse.ref)}
+        renderItem={renderSavedVerse}
+        ListHeaderComponent={summary}
+        // The default would insert a new or restored first row above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.sm },
-  summary: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
+  orderControl: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.sm },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SCREEN_PADDING,
+  },
   count: { flex: 1 },
   item: { paddingBottom: spacing.md },
 });

@@ -14,6 +14,9 @@ import { useLargeText } from '../../ui/use-large-text';
 import { BookRow } from './book-row';
 import { ChapterGrid } from './chapter-grid';
 
+/** Leaves the preceding book visible. */
+const EXPANDED_BOOK_TOP_OFFSET = 43;
+
 export function BookPickerScreen({
   navigation,
   route,
@@ -34,7 +37,10 @@ export function BookPickerScreen({
 
   function scrollToExpandedBook({ nativeEvent }: LayoutChangeEvent): void {
     const animated = expandedBook !== currentBook && !isReduceMotionEnabled;
-    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated });
+    scrollViewRef.current?.scrollTo({
+      y: nativeEvent.layout.y - EXPANDED_BOOK_TOP_OFFSET,
+      animated,
+    });
   }
 
   return (

@@ -1,22 +1,20 @@
 import { formatRef } from '@faith-journal/domain/bible/verse-ref';
 import { parseGeneratedText } from '@faith-journal/domain/verses/parse-generated-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { TranslationLabel } from '../../components/translation-label';
 import type { StackScreenProps } from '../../route-params';
-import { SPEECH_FAILURE_MESSAGE } from '../../state/use-speech';
 import { useVerseText } from '../../state/use-verse-text';
 import { AppText } from '../../ui/app-text';
-import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { LandscapeScreen } from '../../ui/landscape-screen';
 import { StepIndicator } from '../../ui/step-indicator';
-import { sceneColors, spacing } from '../../ui/tokens';
+import { sceneColors } from '../../ui/tokens';
 import { TopBar } from '../../ui/top-bar';
 import { BreathingGuide } from './breathing-guide';
+import { PrayerControls } from './prayer-controls';
 import { PrayerStep } from './prayer-step';
 import { usePrayerSteps } from './use-prayer-steps';
 
@@ -74,36 +72,22 @@ export function GuidedPrayerScreen({
       </PrayerStep>
     </>
   );
+  const footer = (
+    <PrayerControls
+      readAloudState={readAloudState}
+      nextLabel={isLastStep ? 'Amen' : 'Next'}
+      onToggleReadAloud={toggleReadAloud}
+      onNext={isLastStep ? closeScreen : () => showStep(stepIndex + 1)}
+    />
+  );
   return (
-    <LandscapeScreen mood={NIGHT_MOOD} skyContent={skyContent} scrollViewRef={scrollViewRef}>
+    <LandscapeScreen
+      mood={NIGHT_MOOD}
+      skyContent={skyContent}
+      footer={footer}
+      scrollViewRef={scrollViewRef}
+    >
       <BreathingGuide />
-      {readAloudState === 'failed' && (
-        <AppText role="alert" variant="caption" color="sceneAccent" isCentered>
-          {SPEECH_FAILURE_MESSAGE}
-        </AppText>
-      )}
-      <View style={styles.controls}>
-        <IconButton
-          icon={Volume2}
-          label="Read aloud"
-          variant={readAloudState === 'on' ? 'scenePrimary' : 'sceneOnGround'}
-          isSelected={readAloudState === 'on'}
-          onPress={toggleReadAloud}
-          style={styles.readAloudButton}
-        />
-        <Button
-          variant="scenePrimary"
-          label={isLastStep ? 'Amen' : 'Next'}
-          onPress={isLastStep ? closeScreen : () => showStep(stepIndex + 1)}
-          style={styles.nextButton}
-        />
-      </View>
     </LandscapeScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  readAloudButton: { width: 54, height: 54 },
-  nextButton: { flex: 1 },
-});

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../ui/app-text';
+import { AppText, MAX_FONT_SCALES } from '../../ui/app-text';
 import { EntranceView } from '../../ui/entrance-view';
 import { spacing } from '../../ui/tokens';
 
@@ -27,6 +27,7 @@ export function PrayerStep({ title, text, children }: PrayerStepProps): ReactEle
       <EntranceView key={text} style={styles.content}>
         <AppText
           variant="scripture"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.label}
           color="sceneText"
           isCentered
           style={[styles.text, isEnlarged && styles.enlargedText]}

@@ -3,7 +3,7 @@ import { useDependencies } from '../../state/dependencies-context';
 import { useAnnouncement } from '../../state/use-announcement';
 import { SPEECH_FAILURE_MESSAGE, useSpeech } from '../../state/use-speech';
 
-type ReadAloudState = 'off' | 'on' | 'failed';
+export type ReadAloudState = 'off' | 'on' | 'failed';
 
 interface PrayerSteps {
   stepIndex: number;

@@ -45,7 +45,7 @@ export function ReportRow({ kind, reportText }: ReportRowProps): ReactElement {
   return (
     <View style={[styles.footer, !isLargeText && styles.row]}>
       <AppText variant="caption" color="textMuted" style={styles.caption}>
-        AI can make mistakes. Scripture always comes from the Bible itself.
+        AI can make mistakes. Tell us if something isn’t right.
       </AppText>
       <Button
         isCompact

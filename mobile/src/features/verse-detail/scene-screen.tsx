@@ -12,6 +12,7 @@ import { TopBar } from '../../ui/top-bar';
 import { useBottomPadding } from '../../ui/use-bottom-padding';
 
 const BAR_HEIGHT = MIN_TOUCH_SIZE + spacing.md;
+const GROUND_TOP_RADIUS = 16;
 const FADE_TRANSITION: CSSTransitionProperties = {
   transitionProperty: 'opacity',
   transitionDuration: FADE_DURATION_MS,
@@ -86,13 +87,14 @@ const useStyles = createStylesHook(({ colors }) => ({
   backdrop: { ...StyleSheet.absoluteFill, bottom: '40%' },
   bar: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1, paddingBottom: spacing.xs },
   scrollContent: { flexGrow: 1 },
-  page: { flexGrow: 1, backgroundColor: colors.background },
+  page: { flexGrow: 1, marginTop: spacing.sm, backgroundColor: colors.background },
   ground: {
-    // Hides the seam between the scene and the page.
-    marginTop: -spacing.sm,
-    paddingTop: spacing.sm,
+    // The top corners extend above the page, so that the scene shows behind them.
+    marginTop: -GROUND_TOP_RADIUS,
+    paddingTop: GROUND_TOP_RADIUS,
     paddingHorizontal: SCREEN_PADDING,
     paddingBottom: spacing.lg,
+    borderRadius: GROUND_TOP_RADIUS,
     borderBottomLeftRadius: radius.hero,
     borderBottomRightRadius: radius.hero,
   },

@@ -44,8 +44,23 @@ export function ShareSheet({ passage, settingIndex, onClose }: ShareSheetProps):
       .then(onClose, () => setStatus('failed'));
   }
 
+  const footer = (
+    <>
+      {status === 'failed' && (
+        <AppText role="alert" variant="caption" color="danger" isCentered>
+          {FAILURE_MESSAGE}
+        </AppText>
+      )}
+      <Button
+        icon={Share}
+        label="Share picture"
+        isBusy={status === 'sharing'}
+        onPress={sharePicture}
+      />
+    </>
+  );
   return (
-    <BottomSheet label={TITLE}>
+    <BottomSheet label={TITLE} footer={footer}>
       <View style={styles.header}>
         <BundledTranslationControl value={translation} onChange={setTranslation} />
         <IconButton icon={X} label="Close" variant="soft" onPress={onClose} />
@@ -60,20 +75,9 @@ export function ShareSheet({ passage, settingIndex, onClose }: ShareSheetProps):
       </View>
       {passage.verseText.copyright !== null && (
         <AppText variant="caption" color="textMuted" isCentered>
-          The {passage.translation} is under copyright, so pictures use the KJV or WEB.
+          The {passage.translation} can’t be shared, as it’s under copyright.
         </AppText>
       )}
-      {status === 'failed' && (
-        <AppText role="alert" variant="caption" color="danger" isCentered>
-          {FAILURE_MESSAGE}
-        </AppText>
-      )}
-      <Button
-        icon={Share}
-        label="Share picture"
-        isBusy={status === 'sharing'}
-        onPress={sharePicture}
-      />
     </BottomSheet>
   );
 }

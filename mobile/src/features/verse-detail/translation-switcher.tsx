@@ -10,6 +10,7 @@ import { AppPressable } from '../../ui/app-pressable';
 import { AppText } from '../../ui/app-text';
 import { useControlColors } from '../../ui/control-colors';
 import { radius, sceneColors, spacing } from '../../ui/tokens';
+import { useLargeText } from '../../ui/use-large-text';
 
 interface TranslationChipProps {
   translation: Translation;
@@ -27,6 +28,7 @@ function TranslationChip({
   const { backgroundColor, color } = useControlColors(
     isSelected ? 'scenePrimary' : 'sceneOnGround',
   );
+  const isLargeText = useLargeText();
   return (
     <AppPressable
       role="radio"
@@ -34,7 +36,7 @@ function TranslationChip({
       aria-checked={isSelected}
       accessibilityHint={TRANSLATION_NAMES[translation]}
       onPress={onPress}
-      style={styles.touchArea}
+      style={[styles.touchArea, isLargeText && styles.wideTouchArea]}
     >
       <View
         style={[
@@ -74,7 +76,7 @@ export function TranslationSwitcher({ value, onChange }: TranslationSwitcherProp
         ))}
       </View>
       {unavailableTranslations.length > 0 && (
-        <AppText variant="caption" color="sceneTextMuted" isCentered style={styles.caption}>
+        <AppText variant="caption" color="sceneTextMuted" style={styles.caption}>
           Not available right now: {unavailableTranslations.join(', ')}
         </AppText>
       )}
@@ -85,6 +87,7 @@ export function TranslationSwitcher({ value, onChange }: TranslationSwitcherProp
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   touchArea: { flexGrow: 1, minWidth: 50, paddingVertical: spacing.xs },
+  wideTouchArea: { minWidth: '30%' },
   chip: {
     justifyContent: 'center',
     minHeight: 36,
@@ -92,5 +95,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   unavailableChip: { borderWidth: 1, borderColor: sceneColors.controlLight },
-  caption: { marginTop: spacing.xs },
+  caption: { marginTop: spacing.sm },
 });

@@ -65,6 +65,12 @@ export function VersePicture({
 }
 
 const styles = StyleSheet.create({
-  passage: { justifyContent: 'center', gap: spacing.md, minHeight: 150, paddingHorizontal: 24 },
+  passage: {
+    justifyContent: 'center',
+    gap: spacing.md,
+    minHeight: 150,
+    paddingTop: spacing.xs,
+    paddingHorizontal: 24,
+  },
   appName: { paddingTop: spacing.xl, paddingBottom: spacing.lg, fontSize: 12, lineHeight: 16 },
 });
