@@ -26,7 +26,6 @@ export interface Journal {
   savedVerseRecords: SavedVerseRecord[];
 }
 
-/** Rejects while this phone has only part of the journal. */
 export async function readJournal(
   account: Account,
   onProgress?: ProgressListener,
@@ -41,14 +40,30 @@ export async function readJournal(
   });
   // The chunks only fill the parse cache. A sync between two of them can change the index.
   const currentIndex = entries.getIndex();
-  const journal = {
+  return {
     entries: listEntries(currentIndex, currentIndex.entryKeys),
     savedVerses: listSavedVerses(account),
     savedVerseRecords: listSavedVerseRecords(account),
   };
-  // Checked last, because finding an unreadable value restarts the download.
-  if (!isFirstDownloadComplete(account))
-    throw new Error('readJournal requires a complete download');
+}
+
+/** False while the server is known to hold records that this phone lacks. */
+export function isJournalComplete(account: Account): boolean {
+  const { entries, syncCursor } = account.storage;
+  // An unreadable value or a restored backup resets the cursor.
+  const isCursorReset = syncCursor.getValue()?.cursor === 0 && entries.confirmed.countRecords() > 0;
+  const hasRemainingPages = account.syncState.remainingRowCount > 0;
+  return isFirstDownloadComplete(account) && !isCursorReset && !hasRemainingPages;
+}
+
+/** Rejects a partial journal, which would give an incomplete export or a duplicated import. */
+export async function readCompleteJournal(
+  account: Account,
+  onProgress?: ProgressListener,
+): Promise<Journal> {
+  const journal = await readJournal(account, onProgress);
+  // Checked after reading, which is what detects an unreadable value.
+  if (!isJournalComplete(account)) throw new Error('account has records that are not downloaded');
   return journal;
 }
 

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { DownloadPendingMessage } from '../../components/download-pending-message';
 import type { StackScreenProps } from '../../route-params';
 import { useAccountSelector } from '../../state/account-context';
-import { isFirstDownloadComplete } from '../../state/sync-status';
+import { isJournalComplete } from '../../state/journal-transfer';
 import { useEntryIndex, useOldestEntryDate } from '../../state/use-entries';
 import { useSavedVerses } from '../../state/use-saved-verses';
 import { Button } from '../../ui/button';
@@ -20,7 +20,7 @@ import { FormatPicker } from './format-picker';
 import { useExport } from './use-export';
 
 export function ExportScreen({ navigation }: StackScreenProps<'Export'>): ReactElement {
-  const isDownloadComplete = useAccountSelector(isFirstDownloadComplete);
+  const isDownloadComplete = useAccountSelector(isJournalComplete);
   const entryCount = useEntryIndex().entryKeys.length;
   const savedVerseCount = useSavedVerses().length;
   const oldestDate = useOldestEntryDate();

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useAppNavigation } from '../../components/use-app-navigation';
 import { useAccount } from '../../state/account-context';
 import { useDependencies } from '../../state/dependencies-context';
-import { readJournal } from '../../state/journal-transfer';
+import { readCompleteJournal } from '../../state/journal-transfer';
 import { useLocaleSettings, useToday } from '../../state/use-local-time';
 import { useSettings } from '../../state/use-settings';
 import { waitForPaint } from '../../ui/wait-for-paint';
@@ -17,10 +17,10 @@ export type ExportState =
   /** Lasts from building the file until the share sheet closes. */
   | { status: 'sharing' };
 
+/** Both actions are ignored while an export runs. */
 interface ExportFlow {
   state: ExportState;
   selectedFormat: ExportFormat;
-  /** Ignored while an export runs. */
   selectFormat: (format: ExportFormat) => void;
   startExport: (format: ExportFormat) => void;
 }
@@ -34,6 +34,7 @@ export function useExport(): ExportFlow {
   const today = useToday();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
   const [selectedFormat, setSelectedFormat] = useState<ExportFormat>('JSON');
+  const isRunning = state.status === 'reading' || state.status === 'sharing';
 
   function shareJournal(journal: JournalContent, format: ExportFormat): Promise<void> {
     const fileName = `faith-mood-journal-${today}.${format.toLowerCase()}`;
@@ -48,7 +49,7 @@ export function useExport(): ExportFlow {
     setSelectedFormat(format);
     setState({ status: 'reading', fraction: 0 });
     try {
-      const journal = await readJournal(account, (processedCount, totalCount) =>
+      const journal = await readCompleteJournal(account, (processedCount, totalCount) =>
         setState({ status: 'reading', fraction: processedCount / totalCount }),
       );
       setState({ status: 'sharing' });
@@ -65,8 +66,10 @@ export function useExport(): ExportFlow {
     state,
     selectedFormat,
     selectFormat(format) {
-      if (state.status === 'idle') setSelectedFormat(format);
+      if (!isRunning) setSelectedFormat(format);
     },
-    startExport: (format) => void exportJournal(format),
+    startExport(format) {
+      if (!isRunning) void exportJournal(format);
+    },
   };
 }

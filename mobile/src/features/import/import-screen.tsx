@@ -6,7 +6,7 @@ import { DownloadPendingMessage } from '../../components/download-pending-messag
 import { useShowSnackbar } from '../../components/snackbar-provider';
 import { StatusMessage } from '../../components/status-message';
 import { useAccountSelector } from '../../state/account-context';
-import { isFirstDownloadComplete } from '../../state/sync-status';
+import { isJournalComplete } from '../../state/journal-transfer';
 import { Button } from '../../ui/button';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { ChooseFileStep } from './choose-file-step';
@@ -18,7 +18,7 @@ import { ReviewSteps } from './review-steps';
 import { useImport } from './use-import';
 
 export function ImportScreen(): ReactElement {
-  const isDownloadComplete = useAccountSelector(isFirstDownloadComplete);
+  const isDownloadComplete = useAccountSelector(isJournalComplete);
   const { state, chooseFile, startImport } = useImport();
   const showSnackbar = useShowSnackbar();
   // Leaving would hide the result, and allow a concurrent import that duplicates entries.
@@ -26,7 +26,7 @@ export function ImportScreen(): ReactElement {
     showSnackbar({ message: 'You can go back once the import finishes' }),
   );
 
-  if (!isDownloadComplete && state.status !== 'importing') {
+  if (!isDownloadComplete && (state.status === 'idle' || state.status === 'failed')) {
     return (
       <ScrollScreen header={<ImportHeader />}>
         <DownloadPendingMessage message="You can import once all of it is on this phone, so that nothing is added twice." />

@@ -3,8 +3,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../ui/app-text';
+import { Hills } from '../../ui/hills';
 import { MoodFace } from '../../ui/mood-face';
 import { getMoodPalette } from '../../ui/mood-palette';
 import { useReduceMotion } from '../../ui/reduce-motion';
@@ -13,8 +13,6 @@ import { useSmallWindow } from '../../ui/use-small-window';
 
 /** Supplies the colours and the sun's height until the user chooses. It is never stored. */
 const PLACEHOLDER_MOOD = 4;
-const FAR_HILL_PATH = 'M0 22q80-34 190-4t200-14V60H0Z';
-const GROUND_PATH = 'M0 52q120-26 230-6t160-4V60H0Z';
 const RISE_TRANSITION: CSSTransitionProperties = {
   transitionProperty: 'flexGrow',
   transitionDuration: '350ms',
@@ -23,14 +21,15 @@ const RISE_TRANSITION: CSSTransitionProperties = {
 /** The chosen face as a sun, which stands higher for a higher mood. */
 export function MoodSky({ mood }: { mood: number | undefined }): ReactElement {
   const skyMood = mood ?? PLACEHOLDER_MOOD;
-  const { skyColors, hillColors, groundColor } = getMoodPalette(skyMood);
+  const palette = getMoodPalette(skyMood);
+  const { skyColors, groundColor } = palette;
   const faceSize = useSmallWindow() ? 48 : 96;
   const transition = !useReduceMotion() && RISE_TRANSITION;
   return (
     <View style={[styles.card, { backgroundColor: groundColor }]}>
       <LinearGradient
         colors={[skyColors.top, skyColors.middle, skyColors.horizon]}
-        style={styles.sky}
+        style={[styles.sky, { paddingBottom: faceSize / 2 }]}
       >
         <Animated.View style={[transition, { flexGrow: MAX_MOOD - skyMood }]} />
         <View style={styles.halo}>
@@ -41,11 +40,8 @@ export function MoodSky({ mood }: { mood: number | undefined }): ReactElement {
           )}
         </View>
         <Animated.View style={[transition, { flexGrow: skyMood }]} />
-        <View aria-hidden style={[styles.hills, { height: faceSize / 2 }]}>
-          <Svg width="100%" height="100%" viewBox="0 0 390 60" preserveAspectRatio="none">
-            <Path d={FAR_HILL_PATH} fill={hillColors[0]} />
-            <Path d={GROUND_PATH} fill={groundColor} />
-          </Svg>
+        <View style={styles.hills}>
+          <Hills palette={palette} height={faceSize} />
         </View>
       </LinearGradient>
       <AppText variant="label" color="sceneText" isCentered style={styles.label}>
@@ -57,7 +53,7 @@ export function MoodSky({ mood }: { mood: number | undefined }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, overflow: 'hidden', borderRadius: radius.hero },
-  sky: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.sm },
+  sky: { flexGrow: 1, alignItems: 'center', paddingTop: spacing.sm },
   halo: {
     padding: spacing.sm,
     borderRadius: radius.pill,

@@ -7,7 +7,11 @@ import type { PickedFile } from '../../ports/file-transfer';
 import type { Account } from '../../state/account';
 import { useAccount } from '../../state/account-context';
 import { useDependencies } from '../../state/dependencies-context';
-import { importJournal, readJournal } from '../../state/journal-transfer';
+import {
+  importJournal,
+  isJournalComplete,
+  readCompleteJournal,
+} from '../../state/journal-transfer';
 import { waitForPaint } from '../../ui/wait-for-paint';
 import { createImportReport, type ImportReport } from './import-report';
 
@@ -32,7 +36,7 @@ const UNREADABLE_FILE_MESSAGE =
   'This file couldn’t be opened. If it is in cloud storage, save it to this phone first.';
 
 async function createPlan(account: Account, file: ImportFile): Promise<ImportPlan> {
-  const { entries, savedVerseRecords } = await readJournal(account);
+  const { entries, savedVerseRecords } = await readCompleteJournal(account);
   return planImport(file, { entries, savedVerses: savedVerseRecords });
 }
 
@@ -61,7 +65,10 @@ export function useImport(): ImportFlow {
       await waitForPaint();
       setState(await previewFile(account, pickedFile));
     } catch {
-      setState({ status: 'refused', message: UNREADABLE_FILE_MESSAGE });
+      // While the journal is incomplete, `idle` shows the download instead.
+      if (isJournalComplete(account))
+        setState({ status: 'refused', message: UNREADABLE_FILE_MESSAGE });
+      else setState({ status: 'idle' });
     }
   }
 
