@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Screen } from './screen';
@@ -13,6 +13,7 @@ interface ScrollScreenProps {
   /** Fixed below the content, and above the keyboard while that is open. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -20,6 +21,7 @@ export function ScrollScreen({
   header,
   footer,
   contentStyle,
+  scrollViewRef,
   children,
 }: ScrollScreenProps): ReactElement {
   const { background } = useTheme().colors;
@@ -33,6 +35,7 @@ export function ScrollScreen({
       >
         {header}
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
         >

@@ -28,7 +28,7 @@ function EntryHeading({ entry }: { entry: Entry }): ReactElement {
           {date}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {time} · Mood {entry.mood} of {MAX_MOOD}
+          {time} · Mood&nbsp;{entry.mood}&nbsp;of&nbsp;{MAX_MOOD}
         </AppText>
       </View>
     </View>
@@ -59,7 +59,7 @@ export function EntryContent({ entry }: { entry: Entry }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.lg, marginBottom: spacing.xs },
+  heading: { gap: spacing.lg, marginVertical: spacing.xs },
   headingRow: { flexDirection: 'row', alignItems: 'center' },
   headingText: { flexShrink: 1 },
   versesTitle: { marginTop: spacing.md },

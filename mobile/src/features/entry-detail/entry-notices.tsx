@@ -10,6 +10,12 @@ import { useSyncFailure } from '../../state/use-sync-status';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 
+/** reason starts with a field path, as in "entry.text must be a string". */
+function describeRejection(reason: string): string {
+  const cause = reason.replace(/^entry\./, 'its ');
+  return `Your account couldn’t accept this entry (${cause}). Change it and save to try again.`;
+}
+
 function ConflictNotice({ entry }: { entry: Entry }): ReactElement {
   const navigation = useAppNavigation();
   const originalEntry = useEntry(entry.writeIds[0] ?? entry.id);
@@ -53,7 +59,7 @@ export function EntryNotices({ entry }: { entry: Entry }): ReactElement {
         <Notice
           icon={CloudAlert}
           title="Saved only on this phone"
-          message={`Your account couldn’t accept this entry. Change it and save to try again.\nDetails: ${rejectionReason}`}
+          message={describeRejection(rejectionReason)}
         >
           <Button isCompact variant="surface" label="Edit and try again" onPress={openEditor} />
         </Notice>

@@ -26,7 +26,7 @@ export function ChartCard({
   return (
     <Card style={styles.column}>
       <View style={isLargeText ? styles.column : styles.headerRow}>
-        <AppText role="heading" variant="label">
+        <AppText role="heading" variant="label" style={styles.title}>
           {title}
         </AppText>
         {accessory}
@@ -49,5 +49,6 @@ export function ChartCard({
 
 const styles = StyleSheet.create({
   column: { gap: spacing.md },
+  title: { flexShrink: 1 },
   headerRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
 });

@@ -2,7 +2,9 @@ import {
   INSIGHTS_RANGES,
   type InsightsRange,
 } from '@faith-journal/domain/insights/calculate-insights';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import { DownloadProgress } from '../../components/download-progress';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollScreen } from '../../ui/scroll-screen';
@@ -17,8 +19,10 @@ export function InsightsScreen(): ReactElement {
   const [days, setDays] = useState<InsightsRange>(30);
   // The last two cards parse entries beyond the range, so they render after the first frame.
   const hasRenderedOnce = useDeferredValue(true, false);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
   return (
-    <ScrollScreen header={<ScreenHeader title="Insights" />}>
+    <ScrollScreen scrollViewRef={scrollViewRef} header={<ScreenHeader title="Insights" />}>
       <SegmentedControl label="Range" options={RANGE_OPTIONS} value={days} onChange={setDays} />
       <DownloadProgress />
       <RangeInsights days={days} />

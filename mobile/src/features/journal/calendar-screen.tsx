@@ -2,27 +2,32 @@ import { formatMonth } from '@faith-journal/domain/calendar/format-date';
 import type { LocalDate } from '@faith-journal/domain/calendar/local-date';
 import { getLocalMonth, listMonthDates } from '@faith-journal/domain/calendar/local-month';
 import { formatCount } from '@faith-journal/domain/text/format-count';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { DownloadProgress } from '../../components/download-progress';
 import type { StackScreenProps } from '../../route-params';
 import { useDependencies } from '../../state/dependencies-context';
 import { useEntriesInRange } from '../../state/use-entries';
 import { useToday } from '../../state/use-local-time';
 import { AppText } from '../../ui/app-text';
-import { Button } from '../../ui/button';
+import { useReduceMotion } from '../../ui/reduce-motion';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { spacing } from '../../ui/tokens';
-import { DayHeading } from './day-heading';
-import { EntryCard } from './entry-card';
+import { DayEntries } from './day-entries';
 import { MonthCard } from './month-card';
 import { MonthGrid } from './month-grid';
+
+/** The height of the screen's header, a day heading and the first lines of an entry. */
+const MIN_REVEALED_HEIGHT = 260;
 
 export function CalendarScreen({ navigation }: StackScreenProps<'Calendar'>): ReactElement {
   const { accessibility } = useDependencies();
   const today = useToday();
+  const isReduceMotionEnabled = useReduceMotion();
+  const windowHeight = useWindowDimensions().height;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [entriesOffset, setEntriesOffset] = useState(0);
   const [month, setMonth] = useState(getLocalMonth(today));
   const [pressedDate, setPressedDate] = useState(today);
   const monthEntries = useEntriesInRange(`${month}-01`, listMonthDates(month).at(-1));
@@ -35,50 +40,41 @@ export function CalendarScreen({ navigation }: StackScreenProps<'Calendar'>): Re
     navigation.navigate('CheckIn', { localDate });
   }
 
+  /** Scrolls only in a window that is too short to show entries below the calendar. */
+  function revealEntries(): void {
+    const y = entriesOffset + MIN_REVEALED_HEIGHT - windowHeight;
+    if (y > 0) scrollViewRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
+  }
+
   function openDate(localDate: LocalDate): void {
     const entryCount = countEntries(localDate);
     if (entryCount === 0) return startCheckIn(localDate);
     setPressedDate(localDate);
+    revealEntries();
     accessibility.announceMessage(`${formatCount(entryCount, 'check-in')} below the calendar`);
   }
 
   return (
-    <ScrollScreen header={<ScreenHeader title="Calendar" onBack={() => navigation.goBack()} />}>
+    <ScrollScreen
+      scrollViewRef={scrollViewRef}
+      header={<ScreenHeader title="Calendar" onBack={() => navigation.goBack()} />}
+    >
       <DownloadProgress />
-      <View>
-        <MonthCard month={month} onChange={setMonth}>
-          <MonthGrid
-            month={month}
-            entries={monthEntries}
-            selectedDate={selectedDate}
-            onPressDate={openDate}
-          />
-        </MonthCard>
+      <MonthCard month={month} onChange={setMonth}>
+        <MonthGrid
+          month={month}
+          entries={monthEntries}
+          selectedDate={selectedDate}
+          onPressDate={openDate}
+        />
+      </MonthCard>
+      <View onLayout={({ nativeEvent }) => setEntriesOffset(nativeEvent.layout.y)}>
         {selectedDate === undefined ? (
           <AppText color="textMuted" isCentered style={styles.emptyMessage}>
-            No check-ins in {formatMonth(month)}. Tap a day to write about it.
+            No check-ins in {formatMonth(month)}.{'\n'}Tap a day to write about it.
           </AppText>
         ) : (
-          <>
-            <DayHeading localDate={selectedDate} />
-            <View style={styles.entries}>
-              {monthEntries
-                .filter((entry) => entry.localDate === selectedDate)
-                .map((entry) => (
-                  <EntryCard key={entry.id} entry={entry} />
-                ))}
-              {selectedDate <= today && (
-                <Button
-                  isCompact
-                  variant="soft"
-                  icon={Plus}
-                  label="Add to this day"
-                  onPress={() => startCheckIn(selectedDate)}
-                  style={styles.addButton}
-                />
-              )}
-            </View>
-          </>
+          <DayEntries localDate={selectedDate} onAdd={() => startCheckIn(selectedDate)} />
         )}
       </View>
     </ScrollScreen>
@@ -86,7 +82,5 @@ export function CalendarScreen({ navigation }: StackScreenProps<'Calendar'>): Re
 }
 
 const styles = StyleSheet.create({
-  emptyMessage: { padding: spacing.xl },
-  entries: { gap: spacing.md },
-  addButton: { alignSelf: 'center' },
+  emptyMessage: { paddingVertical: spacing.md },
 });

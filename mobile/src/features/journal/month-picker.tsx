@@ -14,6 +14,7 @@ import { AppPressable } from '../../ui/app-pressable';
 import { AppText } from '../../ui/app-text';
 import { createStylesHook } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../ui/tokens';
+import { useLargeText } from '../../ui/use-large-text';
 import { CalendarCell, MAX_CALENDAR_FONT_SCALE } from './calendar-cell';
 
 interface MonthPickerProps {
@@ -29,6 +30,7 @@ function describeMonth({ month, averageMood }: YearGridRow): string {
 /** Reaches any month in two presses. Each month shows the face of its average mood. */
 export function MonthPicker({ month, firstYear, onSelect }: MonthPickerProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useLargeText();
   const today = useToday();
   const [selectedYear, setSelectedYear] = useState(getYear(month));
   const range = { startDate: `${selectedYear}-01-01`, endDate: `${selectedYear}-12-31` };
@@ -47,7 +49,11 @@ export function MonthPicker({ month, firstYear, onSelect }: MonthPickerProps): R
             aria-label={String(year)}
             aria-checked={year === selectedYear}
             onPress={() => setSelectedYear(year)}
-            style={[styles.year, year === selectedYear && styles.selectedYear]}
+            style={[
+              styles.year,
+              isLargeText && styles.wideYear,
+              year === selectedYear && styles.selectedYear,
+            ]}
           >
             <AppText
               variant="smallLabel"
@@ -90,6 +96,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
+  wideYear: { width: '25%' },
   selectedYear: { backgroundColor: colors.primary },
   month: { width: '25%', padding: spacing.xs },
 }));
