@@ -97,7 +97,7 @@ export function DailyVerseCard(): ReactElement {
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', paddingBottom: 6, borderRadius: radius.hero },
   loading: { paddingBottom: MIN_TOUCH_SIZE },
-  text: { gap: 6, marginTop: -spacing.lg, paddingHorizontal: spacing.xl },
+  text: { gap: 6, marginTop: -spacing.xs, paddingHorizontal: spacing.xl },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

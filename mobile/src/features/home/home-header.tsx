@@ -1,4 +1,4 @@
-import { formatLongDate } from '@faith-journal/domain/calendar/format-date';
+import { formatLongDate, formatShortDate } from '@faith-journal/domain/calendar/format-date';
 import type { LocalTime } from '@faith-journal/domain/calendar/local-date';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
@@ -8,8 +8,9 @@ import { useAppNavigation } from '../../components/use-app-navigation';
 import { useLocalTime, useToday } from '../../state/use-local-time';
 import { AppText } from '../../ui/app-text';
 import { IconButton } from '../../ui/icon-button';
-import { spacing } from '../../ui/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 import { useLargeText } from '../../ui/use-large-text';
+import { useSmallWindow } from '../../ui/use-small-window';
 
 function chooseGreeting(localTime: LocalTime): string {
   if (localTime < '04:00') return 'Peace to you';
@@ -22,17 +23,14 @@ export function HomeHeader(): ReactElement {
   const today = useToday();
   const localTime = useLocalTime();
   const isLargeText = useLargeText();
+  // The short form leaves room for the chip.
+  const formatDate = useSmallWindow() || isLargeText ? formatShortDate : formatLongDate;
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <View style={isLargeText ? styles.dateColumn : styles.dateRow}>
-          <AppText
-            variant="overline"
-            color="textMuted"
-            numberOfLines={isLargeText ? undefined : 1}
-            style={styles.date}
-          >
-            {formatLongDate(today, today)}
+        <View style={[styles.dateRow, isLargeText && styles.largeDateRow]}>
+          <AppText variant="overline" color="textMuted" numberOfLines={1} style={styles.date}>
+            {formatDate(today, today)}
           </AppText>
           <SyncChip />
         </View>
@@ -54,6 +52,6 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   // The fixed height keeps the chip from moving the greeting.
   dateRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, height: 24 },
-  dateColumn: { alignItems: 'flex-start' },
+  largeDateRow: { height: MIN_TOUCH_SIZE },
   date: { flexShrink: 1 },
 });
