@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useDependencies } from '../../state/dependencies-context';
 import { AppPressable } from '../../ui/app-pressable';
-import { AppText } from '../../ui/app-text';
 import { useReduceMotion } from '../../ui/reduce-motion';
 import { createStylesHook } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../ui/tokens';
-import { MAX_TOOLBAR_FONT_SCALE } from './editor-messages';
+import { ToolbarText } from '../../ui/toolbar-text';
 import type { Dictation } from './use-dictation';
 
 const BAR_HEIGHTS = [8, 15, 24, 13, 20, 9];
@@ -34,14 +33,9 @@ function ListeningIndicator(): ReactElement {
           ]}
         />
       ))}
-      <AppText
-        variant="caption"
-        color="primary"
-        maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
-        style={styles.label}
-      >
+      <ToolbarText color="primary" style={styles.label}>
         Listening…
-      </AppText>
+      </ToolbarText>
     </View>
   );
 }
@@ -56,12 +50,10 @@ function PermissionTip(): ReactElement {
       onPress={() => void externalLinks.openSystemSettings()}
       style={styles.tip}
     >
-      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}>
-        Dictation is off
-      </AppText>
-      <AppText variant="smallLabel" color="primary" maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}>
+      <ToolbarText color="textMuted">Dictation is off</ToolbarText>
+      <ToolbarText variant="smallLabel" color="primary">
         Allow in Settings
-      </AppText>
+      </ToolbarText>
     </AppPressable>
   );
 }

@@ -5,10 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RecognitionFailure } from '../../ports/speech-recognizer';
 import { useAnnouncement } from '../../state/use-announcement';
-import { AppText } from '../../ui/app-text';
-
-/** The toolbar does not scroll, so its growth would take the editor's space. */
-export const MAX_TOOLBAR_FONT_SCALE = 1.3;
+import { ToolbarText } from '../../ui/toolbar-text';
 
 const MIN_COUNTER_CHARACTER_COUNT = MAX_ENTRY_TEXT_LENGTH - 500;
 const UNAVAILABLE_MESSAGE = 'Dictation isn’t available on this phone right now.';
@@ -37,26 +34,20 @@ export function EditorMessages({
 
   if (message !== null) {
     return (
-      <AppText
-        role="alert"
-        variant="caption"
-        color={saveError ? 'danger' : 'textMuted'}
-        maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
-      >
+      <ToolbarText role="alert" color={saveError ? 'danger' : 'textMuted'}>
         {message}
-      </AppText>
+      </ToolbarText>
     );
   }
   if (characterCount < MIN_COUNTER_CHARACTER_COUNT) return null;
   return (
-    <AppText
+    <ToolbarText
       variant="smallLabel"
       color={characterCount > MAX_ENTRY_TEXT_LENGTH ? 'danger' : 'textMuted'}
-      maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
       style={styles.counter}
     >
       {formatInteger(characterCount)} of {formatInteger(MAX_ENTRY_TEXT_LENGTH)} characters
-    </AppText>
+    </ToolbarText>
   );
 }
 

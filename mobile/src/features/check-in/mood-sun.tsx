@@ -60,7 +60,7 @@ export function MoodSun({ animatedMood }: { animatedMood: SharedValue<number> })
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', minHeight: 48, pointerEvents: 'none' },
+  container: { flexGrow: 1, alignItems: 'center', pointerEvents: 'none' },
   sun: { position: 'absolute', bottom: -SUN_SIZE / 2, width: SUN_SIZE, height: SUN_SIZE },
   halo: { ...StyleSheet.absoluteFill, borderRadius: radius.pill },
   innerHalo: { opacity: 0.2, transform: [{ scale: 1.47 }] },

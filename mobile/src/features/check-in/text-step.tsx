@@ -1,15 +1,14 @@
 import { chooseWritingPrompt } from '@faith-journal/domain/entries/writing-prompts';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { Draft } from '../../state/use-drafts';
-import { MAX_FONT_SCALES } from '../../ui/app-text';
 import { EntranceView } from '../../ui/entrance-view';
 import { ScrollScreen } from '../../ui/scroll-screen';
-import { createStylesHook, useTheme } from '../../ui/theme';
-import { spacing, typography } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { useLargeText } from '../../ui/use-large-text';
 import { useSmallWindow } from '../../ui/use-small-window';
+import { WritingInput } from '../../ui/writing-input';
 import { DraftSummary } from './draft-summary';
 import { StepTitle } from './step-title';
 import { TextToolbar } from './text-toolbar';
@@ -40,8 +39,6 @@ export function TextStep({
   onChangeMood,
   onSave,
 }: TextStepProps): ReactElement {
-  const { colors, scheme } = useTheme();
-  const styles = useStyles();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isLargeText = useLargeText();
   const isSmallWindow = useSmallWindow();
@@ -67,17 +64,10 @@ export function TextStep({
         <StepTitle title="What’s on your heart?" />
         <DraftSummary draft={draft} onPress={onChangeMood} />
       </View>
-      <TextInput
+      <WritingInput
         {...dictation.inputProps}
         aria-label="Journal entry"
-        multiline
         placeholder={isPromptVisible ? 'A few words are enough.' : prompt}
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.primary}
-        keyboardAppearance={scheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALES.label}
-        textAlignVertical="top"
-        style={[styles.input, isKeyboardVisible && styles.inputAboveKeyboard]}
       />
       {isPromptVisible && (
         <EntranceView>
@@ -88,10 +78,7 @@ export function TextStep({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  content: { gap: spacing.sm, paddingBottom: 0 },
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
   hidden: { display: 'none' },
-  // With an explicit height, the input grows into the free space and not with its text.
-  input: { ...typography.reading, flexGrow: 1, height: 128, padding: 0, color: colors.text },
-  inputAboveKeyboard: { height: typography.reading.lineHeight },
-}));
+});
