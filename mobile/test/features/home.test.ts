@@ -1,6 +1,7 @@
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
 import { screen } from '@testing-library/react-native';
-import { createTestApp, renderApp, runAction } from '../app/render-app';
+import { saveCheckIn } from '../app/check-in-steps';
+import { createTestApp, pressControl, renderApp, runAction } from '../app/render-app';
 
 const MINUTE_MS = 60_000;
 
@@ -100,5 +101,36 @@ describe('Verse of the Day', () => {
     await runAction(() => app.clock.setCurrentTime('2027-01-10T06:00:00Z'), MINUTE_MS);
 
     expect(app.server.listInputs('dailyVerses.ensure').at(-1)).toEqual({ localDate: '2027-01-10' });
+  });
+});
+
+describe('sync chip', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderApp({ user: { aiConsent: 'declined' } });
+    app.network.setOffline(true);
+    await saveCheckIn('No signal');
+    await pressControl('Done');
+  });
+
+  it('explains that a queued entry is saved on the phone', async () => {
+    await pressControl('Syncing');
+
+    expect(screen.getByText(/^Saved on this phone/)).toBeOnTheScreen();
+  });
+
+  it('disappears after the upload', async () => {
+    await runAction(() => app.network.setOffline(false));
+
+    expect(screen.queryByRole('button', { name: 'Syncing' })).toBeNull();
+  });
+
+  it('reads "Not synced" after the server rejects the entry', async () => {
+    app.server.rejectEntryText('No signal');
+
+    await runAction(() => app.network.setOffline(false));
+
+    expect(screen.getByRole('button', { name: 'Not synced' })).toBeOnTheScreen();
   });
 });

@@ -108,7 +108,8 @@ describe('findEntryVerses', () => {
   it('does not change an entry that has a draft', () => {
     const device = createTestDevice();
     const entry = device.saveEntry();
-    writeDraft(device.account, openDraft(device.account, { entryId: entry.id }));
+    const draft = openDraft(device.account, { entryId: entry.id });
+    writeDraft(device.account, { ...draft, text: 'Edited' });
 
     findEntryVerses(device.account, entry.id);
 
