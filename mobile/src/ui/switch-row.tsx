@@ -20,6 +20,7 @@ export function SwitchRow({
   return (
     <ListRow {...rowProps}>
       <Switch
+        accessible
         accessibilityLabel={rowProps.label}
         value={value}
         disabled={isDisabled}
