@@ -1,0 +1,63 @@
+import { joinNotes } from '@faith-journal/domain/sync/joined-note';
+import { pressButton } from '../harness/check-in-steps';
+import { test } from '../harness/screenshot-fixtures';
+import { buildSavedVerses, dragCardLeft, getVerseCard, pressTab } from '../harness/verse-steps';
+
+const NOTE = 'Read this in the waiting room. All of it, not only the big things. ';
+const REJECTION = {
+  code: -32600,
+  message: 'record.note is not valid',
+  data: { code: 'BAD_REQUEST' },
+};
+
+test('empty', async ({ page, openApp, device, captureScreen }) => {
+  const restoreRequests = await device.pauseRequests('sync.pullChanges');
+  await openApp();
+  await pressTab(page, 'Bible Study');
+  await captureScreen('first-download');
+
+  await restoreRequests();
+  await page.getByText('Save verses to build your study.').waitFor();
+  await captureScreen('empty');
+});
+
+test('list', async ({ page, openApp, captureScreen }) => {
+  await openApp({
+    savedVerses: buildSavedVerses({
+      '1PE 5:7': NOTE,
+      'ISA 26:3': null,
+      'PSA 34:18': null,
+      '1TH 5:16-18': null,
+    }),
+  });
+  await pressTab(page, 'Bible Study');
+  await captureScreen('list', { scrollTarget: getVerseCard(page, '1 Peter 5:7') });
+
+  const releaseCard = await dragCardLeft(getVerseCard(page, 'Isaiah 26:3'), 130);
+  await captureScreen('swipe');
+
+  await releaseCard();
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await captureScreen('undo');
+
+  await page.route(/saved\.toggle/, (route) => route.fulfill({ json: { error: REJECTION } }));
+  await page.getByRole('button', { name: 'Edit your note on 1 Peter 5:7' }).click();
+  await page.getByRole('textbox', { name: 'Your note' }).fill(`${NOTE}Even the small ones.`);
+  await captureScreen('note', { scrollTarget: page.getByRole('textbox') });
+
+  await pressButton(page, 'Save');
+  await page.getByRole('button', { name: 'Not synced' }).waitFor();
+  await captureScreen('rejected');
+});
+
+test('joined note', async ({ page, openApp, captureScreen }) => {
+  const note = joinNotes(NOTE.repeat(8), 'Mom had this on her fridge. '.repeat(20));
+  await openApp({ savedVerses: buildSavedVerses({ '1TH 5:16-17': note }) });
+  await pressTab(page, 'Bible Study');
+  await page.getByRole('button', { name: 'Edit your note' }).click();
+  await captureScreen('joined-note');
+
+  await page.getByRole('textbox', { name: 'Your note' }).fill(NOTE.repeat(16));
+  await pressButton(page, 'Back');
+  await captureScreen('note-draft');
+});

@@ -1,0 +1,19 @@
+import { pressButton } from '../harness/check-in-steps';
+import { test } from '../harness/screenshot-fixtures';
+import { buildSavedVerses, openSavedVerse, pressTab } from '../harness/verse-steps';
+
+test('steps', async ({ page, openApp, captureScreen }) => {
+  await openApp({
+    settings: { aiConsent: 'granted' },
+    savedVerses: buildSavedVerses({ 'PHP 4:6-7': null }),
+  });
+  await openSavedVerse(page, 'Philippians 4:6-7');
+  await pressTab(page, 'Prayer');
+  await pressButton(page, 'Pray step by step');
+  await captureScreen('passage');
+
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Read aloud');
+  await captureScreen('step');
+});

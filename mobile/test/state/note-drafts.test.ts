@@ -1,0 +1,56 @@
+import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
+import { joinNotes } from '@faith-journal/domain/sync/joined-note';
+import { openNoteDraft, saveNoteDraft, writeNoteDraft } from '../../src/state/note-drafts';
+import {
+  getSavedVerse,
+  restoreSavedVerse,
+  saveVerse,
+  setVerseNote,
+  unsaveVerse,
+} from '../../src/state/saved-verses';
+import { hasUnsyncedData } from '../../src/state/sync-status';
+import { createTestDevice } from './test-device';
+
+const REF = parseRefKey('1PE 5:7');
+
+async function createDeviceWithNoteDraft() {
+  const { account, runSync } = createTestDevice();
+  const baseVerse = setVerseNote(account, saveVerse(account, REF), 'Original');
+  await runSync();
+  writeNoteDraft(account, { baseVerse, text: 'Draft' });
+  return { account, baseVerse, runSync };
+}
+
+it('counts a note draft as unsynced data', async () => {
+  const { account } = await createDeviceWithNoteDraft();
+
+  expect(hasUnsyncedData(account)).toBe(true);
+});
+
+it('does not count the draft of an unsaved verse as unsynced data', async () => {
+  const { account, baseVerse, runSync } = await createDeviceWithNoteDraft();
+
+  unsaveVerse(account, baseVerse);
+  await runSync();
+
+  expect(hasUnsyncedData(account)).toBe(false);
+});
+
+it('replaces the note with a draft that is resumed after Undo', async () => {
+  const { account, baseVerse } = await createDeviceWithNoteDraft();
+  unsaveVerse(account, baseVerse);
+  const restoredVerse = restoreSavedVerse(account, baseVerse);
+
+  saveNoteDraft(account, openNoteDraft(account, restoredVerse));
+
+  expect(getSavedVerse(account, REF).note).toBe('Draft');
+});
+
+it('joins a resumed draft with a note that changed meanwhile', async () => {
+  const { account, baseVerse } = await createDeviceWithNoteDraft();
+  const changedVerse = setVerseNote(account, baseVerse, 'Changed');
+
+  saveNoteDraft(account, openNoteDraft(account, changedVerse));
+
+  expect(getSavedVerse(account, REF).note).toBe(joinNotes('Changed', 'Draft'));
+});
