@@ -53,7 +53,7 @@ describe('a user transaction', () => {
     );
   });
 
-  it.each(['sessions', 'sign_in_tokens', 'graphile_worker.jobs'])(
+  it.each(['sessions', 'sign_in_tokens', 'pending_revocations', 'graphile_worker.jobs'])(
     'cannot read %s',
     async (tableName) => {
       const result = executeAs(await createTestUser(), sql.raw(`select from ${tableName}`));

@@ -197,6 +197,13 @@ export const signInTokens = pgTable('sign_in_tokens', {
   expiresAt: timestamp({ withTimezone: true }).notNull(),
 });
 
+/** Grants of deleted accounts that Apple has not yet revoked. No column names the user. */
+export const pendingRevocations = pgTable('pending_revocations', {
+  id: uuid().primaryKey(),
+  encryptedGrant: bytea().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
+
 /** Cache of licensed Bible text, shared by all users. */
 export const verseTexts = pgTable(
   'verse_texts',

@@ -8,6 +8,7 @@ import { deleteExpiredRowsTask } from './delete-expired-rows-task';
 import { evictVerseTextsTask } from './evict-verse-texts-task';
 import { generateTextTask } from './generate-text-task';
 import { recommendVersesTask } from './recommend-verses-task';
+import { retryRevocationsTask } from './retry-revocations-task';
 import type { Task } from './task';
 
 export const TASKS: readonly Task[] = [
@@ -19,4 +20,5 @@ export const TASKS: readonly Task[] = [
   evictVerseTextsTask,
   auditRemindersTask,
   deleteExpiredRowsTask,
+  retryRevocationsTask,
 ];

@@ -1,22 +1,47 @@
 import { deleteUserJobs } from '../repositories/job-queue';
+import {
+  deletePendingRevocation,
+  insertPendingRevocation,
+  listPendingRevocations,
+  type PendingRevocation,
+} from '../repositories/pending-revocations';
 import { deleteUserSessions } from '../repositories/sessions';
 import { deleteUser } from '../repositories/users';
 import { ApiError } from './api-error';
 import type { ServerDependencies } from './server-dependencies';
 
-/** Deletes the user's rows first, so an outage at Apple cannot prevent the deletion. */
-export async function deleteAccount(
+/** After a failure the revocation stays pending, for retryRevocations. */
+async function attemptRevocation(
   { database, identityProvider, logger }: ServerDependencies,
-  userId: string,
+  { id, grant }: PendingRevocation,
 ): Promise<void> {
-  const grant = await deleteUser(database, userId);
-  await deleteUserJobs(database.connection, userId);
-  if (!grant) return;
   try {
     await identityProvider.revokeGrant(grant);
+    await deletePendingRevocation(database.connection, id);
   } catch (error) {
     logger.error({ error }, 'Grant revocation failed');
   }
+}
+
+export async function retryRevocations(dependencies: ServerDependencies): Promise<void> {
+  for (const revocation of await listPendingRevocations(dependencies.database)) {
+    await attemptRevocation(dependencies, revocation);
+  }
+}
+
+/** Deletes the user's rows first, so an outage at Apple cannot prevent the deletion. */
+export async function deleteAccount(
+  dependencies: ServerDependencies,
+  userId: string,
+): Promise<void> {
+  const { database, clock } = dependencies;
+  const revocation = await database.connection.transaction(async (connection) => {
+    const transaction = { ...database, connection };
+    const grant = await deleteUser(transaction, userId);
+    await deleteUserJobs(connection, userId);
+    return grant && insertPendingRevocation(transaction, grant, clock.getCurrentTime());
+  });
+  if (revocation) await attemptRevocation(dependencies, revocation);
 }
 
 export async function handleIdentityNotification(
