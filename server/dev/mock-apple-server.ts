@@ -1,4 +1,4 @@
-import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import { generateKeyPairSync, randomUUID, type KeyPairKeyObjectResult } from 'node:crypto';
 import { fastify } from 'fastify';
 import { jwtVerify, SignJWT, type JWTPayload } from 'jose';
 import { APPLE_ISSUER, type AppleOptions } from '../src/adapters/apple-identity-provider';
@@ -29,9 +29,15 @@ export interface MockAppleServer {
   close(): Promise<void>;
 }
 
+export function generateSigningKeys(): KeyPairKeyObjectResult {
+  return generateKeyPairSync('rsa', { modulusLength: 2048 });
+}
+
 /** Serves Apple's key, token and revocation endpoints on loopback, with keys of its own. */
-export async function startMockAppleServer(clock: Clock): Promise<MockAppleServer> {
-  const signingKeys = generateKeyPairSync('rsa', { modulusLength: 2048 });
+export async function startMockAppleServer(
+  clock: Clock,
+  signingKeys = generateSigningKeys(),
+): Promise<MockAppleServer> {
   const clientKeys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const claimsByCode = new Map<string, JWTPayload>();
   const claimsByRefreshToken = new Map<string, JWTPayload>();

@@ -1,14 +1,16 @@
-import { randomBytes } from 'node:crypto';
 import type { Pool } from 'pg';
 import { inject } from 'vitest';
 import { createDatabaseIfMissing, getDatabaseUrl } from '../../dev/database-server';
 
-/** Clones the migrated template, and returns the clone's URL. The global teardown drops it. */
-export async function createTestDatabase() {
+/** Returns the URL of this worker's clone of the migrated template. The global teardown drops it. */
+export async function ensureTestDatabase() {
   const templateName = inject('templateDatabaseName');
-  const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
+  const databaseName = `${templateName}_${process.env.VITEST_POOL_ID}`;
   await createDatabaseIfMissing(databaseName, templateName);
-  return getDatabaseUrl(databaseName);
+  const url = new URL(getDatabaseUrl(databaseName));
+  // No test crashes PostgreSQL itself, so no commit needs to wait for the disk.
+  url.searchParams.set('options', '--synchronous_commit=off');
+  return url.href;
 }
 
 /** Returns the tables, in any schema, in which some column contains text, as text or as bytes. */

@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import type { Settings } from '@faith-journal/domain/users/user';
 import { runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, vi } from 'vitest';
-import { startMockAppleServer } from '../../dev/mock-apple-server';
+import { generateSigningKeys, startMockAppleServer } from '../../dev/mock-apple-server';
 import { createAppleIdentityProvider } from '../../src/adapters/apple-identity-provider';
 import { createLogger } from '../../src/create-logger';
 import { createServer, type ServerOptions } from '../../src/create-server';
@@ -13,13 +13,17 @@ import { createFakeTextModel } from '../fake-text-model';
 import { createFakeVerseSource } from '../fake-verse-source';
 import { createApiClient } from './api-client';
 import { createTestClock } from './test-clock';
-import { createTestDatabase } from './test-database';
+import { ensureTestDatabase } from './test-database';
 
 // Every test user signs in from the same address.
 const DEFAULT_OPTIONS = { rateLimits: { signInsPerMinute: 10_000 } };
+// Generating an RSA key is slow, so the files of one worker share it.
+const APPLE_SIGNING_KEYS = generateSigningKeys();
+
+export type TestServer = Awaited<ReturnType<typeof setUpTestServer>>;
 
 /**
- * Starts the real server on its own database. Await it once, at the top of a test file. Each test
+ * Starts the real server on this worker's database. Await it once, at the top of a test file. Each test
  * starts with no users, jobs or logs, and with the clock and the fakes reset. Jobs run only in
  * runJobs.
  */
@@ -27,8 +31,8 @@ export async function setUpTestServer(options: ServerOptions = DEFAULT_OPTIONS) 
   const clock = createTestClock();
   const logs: Record<string, unknown>[] = [];
   const logger = createLogger({ write: (line) => logs.push(JSON.parse(line)) });
-  const apple = await startMockAppleServer(clock);
-  const databaseUrl = await createTestDatabase();
+  const apple = await startMockAppleServer(clock, APPLE_SIGNING_KEYS);
+  const databaseUrl = await ensureTestDatabase();
   const encryptionKey = randomBytes(32);
   const database = createDatabase({ url: databaseUrl, poolSize: 5, encryptionKey, logger });
   const dependencies = {
@@ -43,13 +47,18 @@ export async function setUpTestServer(options: ServerOptions = DEFAULT_OPTIONS) 
   const serverUrl = await server.listen({ host: '127.0.0.1', port: 0 });
   const anonymousApi = createApiClient(serverUrl);
 
-  beforeEach(async () => {
+  async function clearDatabase() {
+    await database.pool.query(`
+      delete from users; delete from sessions; delete from sign_in_tokens; delete from verse_texts;
+      delete from pending_revocations; delete from runner_heartbeats;
+      delete from graphile_worker._private_jobs`);
+  }
+
+  beforeEach(() => {
     vi.resetAllMocks();
     clock.setTime();
     logs.length = 0;
-    await database.pool.query(`
-      delete from users; delete from sessions; delete from sign_in_tokens; delete from verse_texts;
-      delete from runner_heartbeats; delete from graphile_worker._private_jobs`);
+    return clearDatabase();
   });
 
   afterAll(async () => {
@@ -99,11 +108,13 @@ export async function setUpTestServer(options: ServerOptions = DEFAULT_OPTIONS) 
     dependencies,
     logs,
     apple,
+    httpServer: server,
     serverUrl,
     databaseUrl,
     encryptionKey,
     anonymousApi,
     buildSignInRequest,
+    clearDatabase,
     createTestUser,
     runJobs,
     listJobs,
