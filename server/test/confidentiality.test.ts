@@ -1,11 +1,11 @@
-import { createSecretKey, randomBytes } from 'node:crypto';
+import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { runOnce } from 'graphile-worker';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createRunnerOptions } from '../src/jobs/runner-options';
 import { enqueueJobs } from '../src/repositories/job-queue';
 import { verifyMasterKey } from '../src/repositories/users';
-import { buildSavedVerse } from './support/build-records';
+import { buildPendingEntry, buildSavedVerse } from './support/build-records';
 import { createPopulatedUser } from './support/populate-account';
 import { listTablesContaining } from './support/test-database';
 import { setUpTestServer } from './support/test-server';
@@ -43,6 +43,25 @@ describe('the database', () => {
     const result = verifyMasterKey({ ...database, masterKey: createSecretKey(randomBytes(32)) });
 
     await expect(result).rejects.toThrow('DATA_ENCRYPTION_KEY');
+  });
+});
+
+describe('the logs', () => {
+  it('hold no text of successful requests or jobs', async () => {
+    await createPopulatedUser(server, SENTINEL);
+
+    expect(JSON.stringify(logs)).not.toContain(SENTINEL);
+  });
+
+  it('hold no text that a model error quotes', async () => {
+    const { api, syncEpoch } = await createTestUser({ aiConsent: 'granted' });
+    await api.entries.create.mutate({ syncEpoch, entry: buildPendingEntry({ text: SENTINEL }) });
+    server.textModel.recommendVerses.mockRejectedValue(new Error(`Invalid prompt: ${SENTINEL}`));
+
+    await server.runJobs();
+
+    expect(logs).toMatchObject([{ msg: 'Model call failed' }]);
+    expect(JSON.stringify(logs)).not.toContain(SENTINEL);
   });
 });
 
@@ -105,7 +124,20 @@ describe('a failed statement in a job', () => {
   });
 });
 
+const formatWrite = (fields) => JSON.stringify({ syncEpoch: randomUUID(), ...fields });
+const formatEntryWrite = (fields) => formatWrite({ entry: buildPendingEntry(fields) });
+const formatNoteWrite = (note) => formatWrite({ record: buildSavedVerse({ note }) });
+
 it.each([
+  [
+    'a text above the limit',
+    '/trpc/entries.create',
+    formatEntryWrite({ text: SENTINEL.repeat(1000) }),
+  ],
+  ['text in place of a mood', '/trpc/entries.create', formatEntryWrite({ mood: SENTINEL })],
+  ['text in place of a tag', '/trpc/entries.create', formatEntryWrite({ tags: [SENTINEL] })],
+  ['text in place of a date', '/trpc/entries.create', formatEntryWrite({ localDate: SENTINEL })],
+  ['a note of the wrong type', '/trpc/saved.toggle', formatNoteWrite([SENTINEL])],
   ['malformed JSON', '/trpc/entries.create', SENTINEL],
   ['a string instead of an object', '/trpc/users.updateSettings', `"${SENTINEL}"`],
   ['an invalid field', '/trpc/users.updateSettings', `{"theme":"${SENTINEL}"}`],
@@ -120,4 +152,14 @@ it.each([
 
   expect(response.status).toBeOneOf([400, 404]);
   expect((await response.text()) + JSON.stringify(logs)).not.toContain(SENTINEL);
+});
+
+it('echoes nothing of a note above the limit in the response or the logs', async () => {
+  const { api, syncEpoch } = await createTestUser();
+  const record = buildSavedVerse({ note: SENTINEL.repeat(1000) });
+
+  const error = await api.saved.toggle.mutate({ syncEpoch, record }).catch((error) => error);
+
+  expect(error.data.code).toBe('BAD_REQUEST');
+  expect(JSON.stringify([error.shape, logs])).not.toContain(SENTINEL);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
 import { describe, expect, it } from 'vitest';
-import { buildSavedVerse } from './support/build-records';
+import { buildSavedVerse, RECOMMENDATIONS } from './support/build-records';
 import { setUpTestServer } from './support/test-server';
 
 const { createTestUser } = await setUpTestServer();
@@ -32,6 +32,10 @@ describe.each([
   [
     'entry.text must have at most 5000 characters, received 5001',
     createEntry({ text: '🙏'.repeat(5001) }),
+  ],
+  [
+    'entry.recommendations.0.reason must have at most 140 characters, received 141',
+    createEntry({ recommendations: [{ ...RECOMMENDATIONS[0], reason: 'a'.repeat(141) }] }),
   ],
   ['entry.tags must have at most 5 items', createEntry({ tags: SIX_TAGS })],
   ['entry.tags.0 must be one of the 24 emotion tags', createEntry({ tags: ['unknown'] })],
@@ -89,6 +93,12 @@ it('accepts 5,000 characters outside the Basic Multilingual Plane', async () => 
   expect(await createEntry({ text })(await createTestUser())).toMatchObject({
     records: [{ text }],
   });
+});
+
+it('accepts a note of 1,000 characters outside the Basic Multilingual Plane', async () => {
+  const note = '🙏'.repeat(1000);
+
+  expect(await saveVerse({ note })(await createTestUser())).toMatchObject({ record: { note } });
 });
 
 it('refuses a body over 1 MiB with PAYLOAD_TOO_LARGE', async () => {
