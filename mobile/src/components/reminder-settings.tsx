@@ -13,7 +13,7 @@ import { ListGroup } from '../ui/list-group';
 import { ListRow } from '../ui/list-row';
 import { SwitchRow } from '../ui/switch-row';
 
-const DENIED_MESSAGE = 'Notifications are turned off';
+const DENIED_MESSAGE = 'Notifications are off';
 
 export function ReminderSettings(): ReactElement {
   const account = useAccount();

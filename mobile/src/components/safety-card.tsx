@@ -4,12 +4,12 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../state/use-announcement';
-import { AppText, MAX_FONT_SCALES } from '../ui/app-text';
+import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
 import { useTheme } from '../ui/theme';
 import { spacing } from '../ui/tokens';
 import { useLargeText } from '../ui/use-large-text';
-import { SafetyContacts } from './safety-contacts';
+import { OtherHelplineLinks, SafetyContacts } from './safety-contacts';
 
 const TITLE = 'You are not alone';
 const SELF_HARM_MESSAGE = 'It sounds like you are carrying something very heavy.';
@@ -40,15 +40,18 @@ export function SafetyCard({ text }: { text: string }): ReactElement | null {
           {TITLE}
         </AppText>
       </View>
-      {/* The lower limit keeps the call button within a short scroll at the largest text size. */}
-      <AppText maxFontSizeMultiplier={MAX_FONT_SCALES.label}>{message}</AppText>
-      <SafetyContacts />
+      {/* Large text would push the call button off the screen. */}
+      {isLargeText && <SafetyContacts />}
+      <AppText style={styles.message}>{message}</AppText>
+      {!isLargeText && <SafetyContacts />}
+      <OtherHelplineLinks />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, paddingBottom: spacing.xs },
+  card: { paddingBottom: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1, paddingTop: spacing.xs },
+  message: { marginTop: spacing.sm },
 });

@@ -2,14 +2,8 @@ import { buildEntry } from '@faith-journal/domain/test/build-entry';
 import { screen, within } from '@testing-library/react-native';
 import { Keyboard, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import {
-  createTestApp,
-  enterText,
-  pressControl,
-  renderApp,
-  runAction,
-  setSwitch,
-} from '../app/render-app';
+import { fillCheckIn } from '../app/check-in-steps';
+import { createTestApp, pressControl, renderApp, runAction, setSwitch } from '../app/render-app';
 
 const ENTRY_TEXT = 'A private thought';
 
@@ -67,8 +61,9 @@ describe('setting', () => {
     app.deviceLock.authenticateUser.mockResolvedValue(false);
 
     await setSwitch('Lock with Face ID', true);
+    await leaveAndReturn(app);
 
-    expect(screen.getByRole('switch', { name: 'Lock with Face ID' })).toHaveProp('value', false);
+    expect(screen.queryByRole('button', { name: 'Unlock' })).toBeNull();
   });
 
   it('stays on when authentication fails', async () => {
@@ -77,8 +72,9 @@ describe('setting', () => {
     app.deviceLock.authenticateUser.mockResolvedValue(false);
 
     await setSwitch('Lock with Face ID', false);
+    await leaveAndReturn(app);
 
-    expect(screen.getByRole('switch', { name: 'Lock with Face ID' })).toHaveProp('value', true);
+    expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
   });
 });
 
@@ -99,10 +95,7 @@ describe('lock screen', () => {
 
   it('keeps the text of an open check-in', async () => {
     const app = await renderAppWithLock({ isAuthenticated: true });
-    await pressControl('Check in');
-    await pressControl('Continue');
-    await pressControl('Continue');
-    await enterText('Journal entry', 'Half a thought');
+    await fillCheckIn('Half a thought');
 
     await leaveAndReturn(app);
 

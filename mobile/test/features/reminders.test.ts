@@ -104,6 +104,18 @@ describe('pressed reminder', () => {
     expect(screen.getByLabelText('Date')).toHaveDisplayValue('2027-01-09');
   });
 
+  it('replaces an open guided prayer', async () => {
+    const app = await renderApp({ user: { aiConsent: 'granted' } });
+    await pressControl('Story, study and prayer');
+    await pressControl('Prayer', 'tab');
+    await pressControl('Pray step by step');
+
+    await runAction(() => app.notificationScheduler.pressReminder('2027-01-09'));
+
+    expect(screen.getByLabelText('Date')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Read aloud', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('does not reopen the check-in at a later foreground', async () => {
     const app = await renderApp();
     await runAction(() => app.notificationScheduler.pressReminder('2027-01-08'));

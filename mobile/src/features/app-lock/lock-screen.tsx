@@ -6,6 +6,7 @@ import { AppText } from '../../ui/app-text';
 import { BrandScreen } from '../../ui/brand-screen';
 import { Button } from '../../ui/button';
 import { spacing } from '../../ui/tokens';
+import { useLargeText } from '../../ui/use-large-text';
 import type { AppLockState } from './app-lock';
 
 interface LockScreenProps {
@@ -14,6 +15,7 @@ interface LockScreenProps {
 }
 
 function UnlockControls({ status, onUnlock }: LockScreenProps): ReactElement {
+  const isLargeText = useLargeText();
   const title = status === 'failed' ? 'Your journal is still locked' : 'Your journal is locked';
   useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
@@ -34,9 +36,11 @@ function UnlockControls({ status, onUnlock }: LockScreenProps): ReactElement {
         <AppText variant="title" color="sceneText" isCentered>
           {title}
         </AppText>
-        <AppText variant="caption" color="sceneTextMuted" isCentered>
-          Everything is just as you left it.
-        </AppText>
+        {!isLargeText && (
+          <AppText variant="caption" color="sceneTextMuted" isCentered>
+            Everything is just as you left it.
+          </AppText>
+        )}
       </View>
       <Button variant="scenePrimary" icon={LockOpen} label="Unlock" onPress={onUnlock} />
     </>

@@ -14,16 +14,20 @@ import { Notice } from '../../ui/notice';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { spacing } from '../../ui/tokens';
+import { useLargeText } from '../../ui/use-large-text';
 import { RegionChooser } from './region-chooser';
 
 export function HelplinesScreen({ navigation }: StackScreenProps<'Helplines'>): ReactElement {
   const region = useHelplineRegion();
   const openDirectory = useOpenHelplineDirectory();
+  const isLargeText = useLargeText();
   return (
     <ScrollScreen header={<ScreenHeader title="Helplines" onBack={() => navigation.goBack()} />}>
-      <AppText variant="reading" maxFontSizeMultiplier={MAX_FONT_SCALES.display}>
-        You don’t have to carry this alone. Someone is ready to listen.
-      </AppText>
+      {!isLargeText && (
+        <AppText variant="reading">
+          {'You don’t have to carry this alone.\nSomeone is ready to listen.'}
+        </AppText>
+      )}
       <RegionChooser />
       {region?.helplines.map(({ name, call, text }) => (
         <Card key={name} tone="primary" style={styles.card}>
@@ -38,6 +42,7 @@ export function HelplinesScreen({ navigation }: StackScreenProps<'Helplines'>): 
           <AppText role="heading" variant="title">
             Wherever you are
           </AppText>
+          {/* The lower limit keeps the address on one line at 320 points. */}
           <AppText
             variant="caption"
             color="textMuted"

@@ -40,10 +40,12 @@ export function RegionChooser(): ReactElement {
         aria-label={region ? `Change country, ${label}` : label}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.toggle}
       >
-        <ListRow icon={MapPin} label={label}>
-          <Chevron size={18} color={colors.textMuted} />
-        </ListRow>
+        <View style={styles.label}>
+          <ListRow icon={MapPin} label={label} />
+        </View>
+        <Chevron size={18} color={colors.textMuted} />
       </AppPressable>
       {isExpanded && (
         <View role="radiogroup" aria-label="Country" style={styles.options}>
@@ -64,6 +66,8 @@ export function RegionChooser(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0 },
+  toggle: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1 },
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',
