@@ -41,6 +41,8 @@ export function openEntryStorage(
   let index = createEntryIndex(sliceKeyRange(confirmed.listKeys(), '0', '9'), getEntryByKey);
   /** Changes that index does not reflect yet. They are merged on the next read. */
   const presenceByKey = new Map<string, boolean>();
+  /** Spares a query over many entries the lookups in three tables. */
+  const visibleEntriesByKey = new Map<string, Entry>();
 
   function getIndex(): EntryIndex {
     if (presenceByKey.size > 0) index = updateEntryIndex(index, presenceByKey);
@@ -49,9 +51,15 @@ export function openEntryStorage(
   }
 
   function getEntryByKey(key: string): Entry | undefined {
-    return excludeTombstone(
+    return visibleEntriesByKey.get(key) ?? loadVisibleEntry(key);
+  }
+
+  function loadVisibleEntry(key: string): Entry | undefined {
+    const entry = excludeTombstone(
       queue.getRecord(getEntryId(key)) ?? confirmed.getRecord(key) ?? importQueue.getRecord(key),
     );
+    if (entry) visibleEntriesByKey.set(key, entry);
+    return entry;
   }
 
   function getEntryById(id: string): Entry | undefined {
@@ -66,7 +74,9 @@ export function openEntryStorage(
   }
 
   function setKeyPresence(key: string | undefined, isPresent: boolean): void {
-    if (key !== undefined && !isTombstoneKey(key)) presenceByKey.set(key, isPresent);
+    if (key === undefined || isTombstoneKey(key)) return;
+    presenceByKey.set(key, isPresent);
+    visibleEntriesByKey.delete(key);
   }
 
   function writeIndexed(id: string, writeRecord: () => void): void {

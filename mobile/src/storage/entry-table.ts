@@ -1,6 +1,6 @@
 import { EntryRecordSchema, type EntryRecord } from '@faith-journal/domain/entries/entry';
 import { formatEntryKey, getEntryId } from './entry-key';
-import { openTable, type Table, type TableSource } from './table';
+import { createTable, listInitialKeys, type KeySet, type Table, type TableSource } from './table';
 
 /** A table of entry records under their entry keys, which holds at most one record per ID. */
 export interface EntryTable extends Omit<Table<EntryRecord>, 'setRecord' | 'removeRecord'> {
@@ -11,17 +11,21 @@ export interface EntryTable extends Omit<Table<EntryRecord>, 'setRecord' | 'remo
 }
 
 export function openEntryTable(source: TableSource, prefix: string): EntryTable {
-  const table = openTable(source, prefix, EntryRecordSchema);
-  let keysById: Map<string, string> | undefined;
-
-  // Built on first use, because start-up reads entries by key only.
-  function getKeysById(): Map<string, string> {
-    keysById ??= new Map(table.listKeys().map((key) => [getEntryId(key), key]));
-    return keysById;
-  }
+  const keysById = new Map(listInitialKeys(source, prefix).map((key) => [getEntryId(key), key]));
+  // A view of keysById. A separate Set would hash every key of the journal a second time.
+  const keys: KeySet = {
+    has: (key) => keysById.get(getEntryId(key)) === key,
+    add: (key) => keysById.set(getEntryId(key), key),
+    delete: (key) => keysById.delete(getEntryId(key)),
+    values: () => keysById.values(),
+    get size() {
+      return keysById.size;
+    },
+  };
+  const table = createTable(source, prefix, keys, EntryRecordSchema);
 
   function getKeyById(id: string): string | undefined {
-    return getKeysById().get(id);
+    return keysById.get(id);
   }
 
   function getRecordById(id: string): EntryRecord | undefined {
@@ -34,13 +38,11 @@ export function openEntryTable(source: TableSource, prefix: string): EntryTable 
     // Removing first means that a crash cannot leave two keys for one ID.
     if (getKeyById(record.id) !== key) removeRecordById(record.id);
     table.setRecord(key, record);
-    getKeysById().set(record.id, key);
   }
 
   function removeRecordById(id: string): void {
     const key = getKeyById(id);
     if (key !== undefined) table.removeRecord(key);
-    getKeysById().delete(id);
   }
 
   return { ...table, getKeyById, getRecordById, storeRecord, removeRecordById };

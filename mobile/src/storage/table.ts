@@ -28,10 +28,16 @@ export interface TableSource {
   onUnreadableValue(storeKey: string, json: string): void;
 }
 
-function createTable<Value>(
+/** The members of Set with which a table tracks its keys. */
+export interface KeySet extends Pick<Set<string>, 'has' | 'delete' | 'size'> {
+  add(key: string): void;
+  values(): Iterable<string>;
+}
+
+export function createTable<Value>(
   source: TableSource,
   prefix: string,
-  keys: Set<string>,
+  keys: KeySet,
   schema: v.GenericSchema<Value>,
 ): Table<Value> {
   const { store } = source;
@@ -68,13 +74,18 @@ function createTable<Value>(
   }
 
   return {
-    listKeys: () => [...keys],
-    listRecords: () => [...keys].map(getRecord).filter((record) => record !== undefined),
+    listKeys: () => [...keys.values()],
+    listRecords: () => [...keys.values()].map(getRecord).filter((record) => record !== undefined),
     countRecords: () => keys.size,
     getRecord,
     setRecord,
     removeRecord,
   };
+}
+
+/** Returns the keys under prefix at start-up, without prefix, in descending order. */
+export function listInitialKeys({ sortedKeys }: TableSource, prefix: string): string[] {
+  return sliceKeyRange(sortedKeys, prefix, prefix).map((key) => key.slice(prefix.length));
 }
 
 /** Until the first write, the table lists its keys in descending order. */
@@ -83,9 +94,7 @@ export function openTable<Value>(
   prefix: string,
   schema: v.GenericSchema<Value>,
 ): Table<Value> {
-  const storeKeys = sliceKeyRange(source.sortedKeys, prefix, prefix);
-  const keys = new Set(storeKeys.map((storeKey) => storeKey.slice(prefix.length)));
-  return createTable(source, prefix, keys, schema);
+  return createTable(source, prefix, new Set(listInitialKeys(source, prefix)), schema);
 }
 
 export function openValue<Value>(
