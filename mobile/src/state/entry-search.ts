@@ -9,9 +9,15 @@ interface SearchDocument {
   tags: readonly EmotionTag[];
 }
 
+interface TextSearch {
+  terms: readonly string[];
+  matches: SearchDocument[];
+}
+
 // Entries and indexes are immutable, so a cached value is valid while its key object lives.
 const documentsByEntry = new WeakMap<Entry, SearchDocument>();
 const documentsByIndex = new WeakMap<EntryIndex, SearchDocument[]>();
+const lastSearchByIndex = new WeakMap<EntryIndex, TextSearch>();
 
 function getDocument(entryKey: string, entry: Entry): SearchDocument {
   const searchDocument = documentsByEntry.get(entry) ?? {
@@ -34,6 +40,17 @@ export function loadSearchDocuments(
   });
 }
 
+/** Typing usually extends the last query, and then only that query's matches can match. */
+function listCandidates(index: EntryIndex, terms: readonly string[]): SearchDocument[] {
+  const lastSearch = lastSearchByIndex.get(index);
+  if (lastSearch?.terms.every((lastTerm) => terms.some((term) => term.includes(lastTerm)))) {
+    return lastSearch.matches;
+  }
+  const documents = documentsByIndex.get(index) ?? loadSearchDocuments(index, index.entryKeys);
+  documentsByIndex.set(index, documents);
+  return documents;
+}
+
 /** Returns the keys, newest first, of the entries with every term of query and any of tags. */
 export function searchEntries(
   index: EntryIndex,
@@ -43,12 +60,13 @@ export function searchEntries(
   const terms = parseSearchQuery(query);
   if (terms.length === 0 && tags.length === 0) return index.entryKeys;
 
-  let matches = documentsByIndex.get(index) ?? loadSearchDocuments(index, index.entryKeys);
-  documentsByIndex.set(index, matches);
+  let matches = listCandidates(index, terms);
+  for (const term of terms) {
+    matches = matches.filter((match) => match.normalizedText.includes(term));
+  }
+  lastSearchByIndex.set(index, { terms, matches });
   if (tags.length > 0) {
     matches = matches.filter((match) => match.tags.some((tag) => tags.includes(tag)));
   }
-  for (const term of terms)
-    matches = matches.filter((match) => match.normalizedText.includes(term));
   return matches.map((match) => match.entryKey);
 }
