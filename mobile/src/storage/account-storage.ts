@@ -3,6 +3,7 @@ import {
   LicensedTranslationSchema,
   type LicensedTranslation,
 } from '@faith-journal/domain/bible/translations';
+import { isTombstone } from '@faith-journal/domain/sync/tombstone';
 import {
   SettingsSchema,
   UserSchema,
@@ -70,6 +71,15 @@ function removeSavedDrafts({ drafts, entries }: AccountStorage): void {
   }
 }
 
+/** A note draft that outlives its save has an outdated base, and would conflict with that save. */
+function removeSavedNoteDrafts({ noteDrafts, savedVerseQueue }: AccountStorage): void {
+  for (const refKey of noteDrafts.listKeys()) {
+    const queuedRecord = savedVerseQueue.getRecord(refKey);
+    if (!queuedRecord || isTombstone(queuedRecord)) continue;
+    if (queuedRecord.note === noteDrafts.getRecord(refKey)?.text) noteDrafts.removeRecord(refKey);
+  }
+}
+
 /** Values are validated lazily, so any read can call onUnreadableValue. */
 export function openAccountStorage(
   store: KeyValueStore,
@@ -126,5 +136,6 @@ export function openAccountStorage(
     unreadableValues,
   };
   removeSavedDrafts(storage);
+  removeSavedNoteDrafts(storage);
   return storage;
 }

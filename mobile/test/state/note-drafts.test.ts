@@ -54,3 +54,20 @@ it('joins a resumed draft with a note that changed meanwhile', async () => {
 
   expect(getSavedVerse(account, REF).note).toBe(joinNotes('Changed', 'Draft'));
 });
+
+it('replaces a note whose save a crash interrupted', () => {
+  const device = createTestDevice();
+  const draft = { baseVerse: saveVerse(device.account, REF), text: 'First' };
+  writeNoteDraft(device.account, draft);
+  device.keyValueStore.setWriteLimit(1);
+  expect(() => saveNoteDraft(device.account, draft)).toThrow('write limit');
+  device.restartApp();
+  const { account } = device;
+
+  saveNoteDraft(account, {
+    ...openNoteDraft(account, getSavedVerse(account, REF)),
+    text: 'Second',
+  });
+
+  expect(getSavedVerse(account, REF).note).toBe('Second');
+});
