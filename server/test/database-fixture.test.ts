@@ -1,0 +1,118 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { runOnce } from 'graphile-worker';
+import * as v from 'valibot';
+import { describe, expect, inject, it, onTestFinished } from 'vitest';
+import {
+  createDatabaseIfMissing,
+  getDatabaseUrl,
+  MIGRATIONS_DIRECTORY,
+} from '../dev/database-server';
+import { createLogger } from '../src/create-logger';
+import { createDatabase } from '../src/database/database';
+import { decryptJson } from '../src/database/encryption';
+import { migrateDatabase, runWithClient } from '../src/database/migrate-database';
+import { generatedTextReports, modelCallCounts, pushDevices } from '../src/database/schema';
+import { runReadTransaction, UserNotFoundError } from '../src/database/user-transaction';
+import { createRunnerOptions } from '../src/jobs/runner-options';
+import { TASKS } from '../src/jobs/tasks';
+import { listPendingRevocations } from '../src/repositories/pending-revocations';
+import { consumeSignInToken } from '../src/repositories/sign-in-tokens';
+import { deleteUser } from '../src/repositories/users';
+import { listVerseTexts } from '../src/repositories/verse-texts';
+import { pullChanges } from '../src/services/pull-changes';
+import { authenticateSession } from '../src/services/sessions';
+import { createFakeTextModel } from './fake-text-model';
+import fixture from './fixtures/database-v1.json';
+import { createTestClock } from './support/test-clock';
+
+const USER_ID = fixture.changes.user.id;
+const ENCRYPTION_KEY = Buffer.alloc(32, 1);
+const GRANT = { clientId: 'com.example.journal', refreshToken: expect.any(String) };
+const EMPTY_DATABASE_SQL = `
+  drop schema if exists public, drizzle, graphile_worker cascade; create schema public;
+  grant usage on schema public to public;`;
+
+/** Restores the dump, then migrates it as a starting server does. */
+async function openFixture() {
+  const databaseName = `${inject('templateDatabaseName')}_fixture`;
+  const url = getDatabaseUrl(databaseName);
+  const dumpSql = await readFile(path.join(__dirname, 'fixtures/database-v1.sql'), 'utf8');
+  await createDatabaseIfMissing(databaseName);
+  await runWithClient(url, (client) => client.query(EMPTY_DATABASE_SQL + dumpSql));
+  await migrateDatabase(url, MIGRATIONS_DIRECTORY);
+
+  const logger = createLogger(process.stderr);
+  const database = createDatabase({ url, poolSize: 5, encryptionKey: ENCRYPTION_KEY, logger });
+  onTestFinished(() => database.pool.end());
+  return { database, logger, clock: createTestClock(), textModel: createFakeTextModel() };
+}
+
+function pullAllChanges({ database }) {
+  return runReadTransaction(database, USER_ID, (transaction) => pullChanges(transaction, 0, 500));
+}
+
+describe('a database at format version 1', () => {
+  it('returns every synced record', async () => {
+    const { entries, savedVerses, dailyVerses, generatedTexts } = fixture.changes;
+
+    expect(await pullAllChanges(await openFixture())).toEqual({
+      ...fixture.changes,
+      entries: expect.arrayContaining(entries),
+      savedVerses: expect.arrayContaining(savedVerses),
+      dailyVerses: expect.arrayContaining(dailyVerses),
+      generatedTexts: expect.arrayContaining(generatedTexts),
+    });
+  });
+
+  it('returns every record that only the server holds', async () => {
+    const { database, clock } = await openFixture();
+    const { connection } = database;
+    const { dataKey } = await runReadTransaction(
+      database,
+      USER_ID,
+      async (transaction) => transaction,
+    );
+    const [report] = await connection.select().from(generatedTextReports);
+
+    const records = {
+      reportedText: decryptJson(dataKey, report.encryptedText, v.string()),
+      modelCallCounts: await connection.select().from(modelCallCounts),
+      pushDevices: await connection.select().from(pushDevices),
+      verseTexts: await listVerseTexts(connection, 'ESV'),
+      signInToken: await consumeSignInToken(database, fixture.nonce, clock.getCurrentTime()),
+      pendingRevocations: await listPendingRevocations(database),
+      grant: await deleteUser(database, USER_ID),
+    };
+
+    expect(records).toMatchObject({
+      reportedText: expect.stringContaining('Lord, I am here.'),
+      modelCallCounts: [{ utcDate: '2027-01-09', callCount: 4 }],
+      pushDevices: [{ enabled: true }],
+      verseTexts: [fixture.licensedText],
+      signInToken: { type: 'nonce' },
+      pendingRevocations: [{ grant: GRANT }],
+      grant: GRANT,
+    });
+  });
+
+  it('accepts its session', async () => {
+    expect(await authenticateSession(await openFixture(), fixture.sessionToken)).toBe(USER_ID);
+  });
+
+  it('recognizes the session of a deleted account', async () => {
+    const result = authenticateSession(await openFixture(), fixture.deletedSessionToken);
+
+    await expect(result).rejects.toThrow(UserNotFoundError);
+  });
+
+  it('finishes its waiting jobs', async () => {
+    const dependencies = await openFixture();
+
+    await runOnce(createRunnerOptions(dependencies, TASKS));
+
+    const changes = await pullAllChanges(dependencies);
+    expect(JSON.stringify(changes)).not.toContain('"pending"');
+    expect(changes.dailyVerses).toHaveLength(fixture.changes.dailyVerses.length + 1);
+  });
+});
