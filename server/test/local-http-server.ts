@@ -17,12 +17,14 @@ interface RecordedRequest {
 }
 
 /** Sends responses in order and leaves later requests unanswered. Closes when the test ends. */
-export async function startLocalHttpServer(responses: CannedResponse[]) {
+export async function startLocalHttpServer(
+  responses: (CannedResponse | Promise<CannedResponse>)[],
+) {
   const requests: RecordedRequest[] = [];
   const server = createServer(async (request, response) => {
     const body = await readText(request);
-    const cannedResponse = responses[requests.length];
     requests.push({ url: new URL(request.url ?? '', baseUrl), headers: request.headers, body });
+    const cannedResponse = await responses[requests.length - 1];
     if (!cannedResponse) return;
     response.writeHead(cannedResponse.status ?? 200, {
       'content-type': 'application/json',

@@ -1,9 +1,12 @@
+export class WriteLimitError extends Error {}
+
 export function createFakeKeyValueStore() {
   const values = new Map<string, string>();
   let remainingWriteCount = Infinity;
 
   function consumeWrite() {
-    if (remainingWriteCount === 0) throw new Error('the write limit of the fake store is reached');
+    if (remainingWriteCount === 0)
+      throw new WriteLimitError('the write limit of the fake store is reached');
     remainingWriteCount -= 1;
   }
 
