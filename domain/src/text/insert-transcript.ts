@@ -1,4 +1,4 @@
-export interface TextWithCursor {
+interface TextWithCursor {
   text: string;
   /** In UTF-16 units, as a text input reports it. */
   cursorIndex: number;
