@@ -15,9 +15,9 @@ interface SceneCardProps {
 export function SceneCard({ sceneKey, title, message }: SceneCardProps): ReactElement {
   const settingIndex = getSceneIndex(sceneKey);
   return (
-    <View style={[styles.card, { backgroundColor: getScene(settingIndex).groundColor }]}>
+    <View style={styles.card}>
       <Scene settingIndex={settingIndex} />
-      <View style={styles.text}>
+      <View style={[styles.text, { backgroundColor: getScene(settingIndex).groundColor }]}>
         <AppText role="heading" variant="title" color="sceneText">
           {title}
         </AppText>

@@ -1,4 +1,3 @@
-import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { useAnnouncement } from '../../state/use-announcement';
 import { Button } from '../../ui/button';
@@ -25,7 +24,6 @@ export function ExportButton({ format, state, onPress }: ExportButtonProps): Rea
         <ProgressBar label="Export progress" fraction={state.fraction} />
       )}
       <Button
-        icon={Upload}
         label={busyLabel ?? `Export as ${format}`}
         isBusy={busyLabel !== null}
         onPress={onPress}

@@ -1,4 +1,3 @@
-import { formatMediumDate } from '@faith-journal/domain/calendar/format-date';
 import { formatJournalSize } from '@faith-journal/domain/text/format-journal-size';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
@@ -6,7 +5,7 @@ import { DownloadPendingMessage } from '../../components/download-pending-messag
 import type { StackScreenProps } from '../../route-params';
 import { useAccountSelector } from '../../state/account-context';
 import { isJournalComplete } from '../../state/journal-transfer';
-import { useEntryIndex, useOldestEntryDate } from '../../state/use-entries';
+import { useEntryIndex } from '../../state/use-entries';
 import { useSavedVerses } from '../../state/use-saved-verses';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -23,7 +22,6 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>): ReactE
   const isDownloadComplete = useAccountSelector(isJournalComplete);
   const entryCount = useEntryIndex().entryKeys.length;
   const savedVerseCount = useSavedVerses().length;
-  const oldestDate = useOldestEntryDate();
   const { state, selectedFormat, selectFormat, startExport } = useExport();
   const header = <ScreenHeader title="Export" onBack={() => navigation.goBack()} />;
 
@@ -55,7 +53,6 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>): ReactE
     );
   }
 
-  const journalSize = formatJournalSize(entryCount, savedVerseCount);
   return (
     <ScrollScreen
       header={header}
@@ -69,8 +66,8 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>): ReactE
     >
       <SceneCard
         sceneKey="diningCar"
-        title="Take your journal with you"
-        message={oldestDate ? `${journalSize}, since ${formatMediumDate(oldestDate)}` : journalSize}
+        title="A copy to keep"
+        message={formatJournalSize(entryCount, savedVerseCount)}
       />
       <FormatPicker format={selectedFormat} onChange={selectFormat} />
       <Notice

@@ -11,13 +11,13 @@ const FORMAT_OPTIONS = [
     value: 'JSON',
     Icon: Archive,
     title: 'A backup (JSON)',
-    description: 'Entries, verses and notes in a file that you can import again',
+    description: 'A file you can import again',
   },
   {
     value: 'PDF',
     Icon: BookText,
     title: 'A book (PDF)',
-    description: 'Laid out month by month, to read or print',
+    description: 'Month by month, to read or print',
   },
 ] as const;
 

@@ -1,6 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/button';
@@ -20,14 +19,12 @@ export function ChooseFileStep({ isPicking, onChooseFile }: ChooseFileStepProps)
   return (
     <ScrollScreen
       header={<ImportHeader />}
-      footer={
-        <Button icon={FolderOpen} label="Choose a file" isBusy={isPicking} onPress={onChooseFile} />
-      }
+      footer={<Button label="Choose a file" isBusy={isPicking} onPress={onChooseFile} />}
     >
       <SceneCard
         sceneKey="fishingHarbor"
-        title="Bring your story with you"
-        message="You’ll see what is in the file before anything is added."
+        title="Bring your story here"
+        message="You’ll see a preview before anything is added."
       />
       <ListGroup>
         <InfoRow

@@ -2,6 +2,7 @@ import { formatRef } from '@faith-journal/domain/bible/verse-ref';
 import { formatMediumDate } from '@faith-journal/domain/calendar/format-date';
 import type { SkippedRow } from '@faith-journal/domain/import/import-file';
 import type { ImportPlan } from '@faith-journal/domain/import/plan-import';
+import { formatCount } from '@faith-journal/domain/text/format-count';
 import {
   formatEntryCount,
   formatJournalSize,
@@ -14,7 +15,7 @@ const INVALID_RECORD_CAUSE = 'It has a date or text that the journal can’t sto
 export interface ImportReport {
   title: string;
   message: string;
-  addedEntryCount: number;
+  hasAddedRecords: boolean;
   skippedRows: SkippedRow[];
 }
 
@@ -26,32 +27,30 @@ function listInvalidRows({ entries, savedVerses }: ImportRecords): SkippedRow[] 
   return locations.map((location) => ({ location, cause: INVALID_RECORD_CAUSE }));
 }
 
+function describeOmittedRows(duplicateCount: number, skippedCount: number): string {
+  const sentences: string[] = [];
+  if (skippedCount > 0) sentences.push(`${formatCount(skippedCount, 'row')} couldn’t be imported.`);
+  if (duplicateCount > 0) {
+    sentences.push(`Your journal already had ${formatEntryCount(duplicateCount)} from this file.`);
+  }
+  return sentences.join(' ');
+}
+
 /** invalidRecords are those of the plan's records that failed validation when they were stored. */
 export function createImportReport(plan: ImportPlan, invalidRecords = NO_RECORDS): ImportReport {
   const addedEntryCount = plan.entries.length - invalidRecords.entries.length;
   const addedVerseCount = plan.savedVerses.length - invalidRecords.savedVerses.length;
   const skippedRows = [...plan.skippedRows, ...listInvalidRows(invalidRecords)];
-  const details = { addedEntryCount, skippedRows };
-  const duplicateMessage =
-    plan.duplicateCount > 0
-      ? `Your journal already had ${formatEntryCount(plan.duplicateCount)} from this file.`
-      : null;
+  const omittedRowsMessage = describeOmittedRows(plan.duplicateCount, skippedRows.length);
 
-  if (addedEntryCount + addedVerseCount > 0) {
-    const title = `${formatJournalSize(addedEntryCount, addedVerseCount)} added`;
-    return {
-      ...details,
-      title,
-      message: duplicateMessage ?? 'Your story so far, all in one place.',
-    };
+  if (addedEntryCount + addedVerseCount === 0) {
+    const message = omittedRowsMessage || 'This file has no entries or verses to add.';
+    return { title: 'Nothing new', message, hasAddedRecords: false, skippedRows };
   }
-  if (duplicateMessage === null && skippedRows.length > 0) {
-    return {
-      ...details,
-      title: 'Nothing could be added',
-      message: 'The reasons are listed below.',
-    };
-  }
-  const message = duplicateMessage ?? 'This file has no entries or verses to add.';
-  return { ...details, title: 'Nothing new', message };
+  return {
+    title: `${formatJournalSize(addedEntryCount, addedVerseCount)} added`,
+    message: omittedRowsMessage || 'Your story so far, all in one place.',
+    hasAddedRecords: true,
+    skippedRows,
+  };
 }

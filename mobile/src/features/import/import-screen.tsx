@@ -76,6 +76,6 @@ export function ImportScreen(): ReactElement {
         </ScrollScreen>
       );
     case 'finished':
-      return <ResultStep report={state.report} />;
+      return <ResultStep report={state.report} onChooseFile={chooseFile} />;
   }
 }

@@ -6,6 +6,7 @@ import { useAnnouncement } from '../../state/use-announcement';
 import { AppText } from '../../ui/app-text';
 import { EntranceView } from '../../ui/entrance-view';
 import { spacing } from '../../ui/tokens';
+import { useLargeText } from '../../ui/use-large-text';
 import { FacePicker } from './face-picker';
 import { MoodSky } from './mood-sky';
 
@@ -23,6 +24,7 @@ export function MoodMapping({
   mood,
   onChange,
 }: MoodMappingProps): ReactElement {
+  const isLargeText = useLargeText();
   const question = `How does “${unknownMood.name}” feel?`;
   useAnnouncement(`${stepLabel}. ${question}`);
   return (
@@ -35,7 +37,7 @@ export function MoodMapping({
           {question}
         </AppText>
       </View>
-      <MoodSky mood={mood} />
+      {!isLargeText && <MoodSky mood={mood} />}
       <FacePicker label={question} mood={mood} onChange={onChange} />
     </EntranceView>
   );

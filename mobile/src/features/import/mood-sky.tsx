@@ -44,7 +44,7 @@ export function MoodSky({ mood }: { mood: number | undefined }): ReactElement {
           <Hills palette={palette} height={faceSize} />
         </View>
       </LinearGradient>
-      <AppText variant="label" color="sceneText" isCentered style={styles.label}>
+      <AppText variant="title" color="sceneText" isCentered style={styles.label}>
         {mood === undefined ? 'Choose the closest face' : getMoodLabel(mood)}
       </AppText>
     </View>

@@ -19,7 +19,7 @@ import { SceneCard } from '../../ui/scene-card';
 
 const FORMAT_DESCRIPTIONS: Record<ImportPlan['format'], string> = {
   daylio:
-    'From Daylio. Activities that name a feeling become feelings. Titles and other activities stay in the text.',
+    'Daylio’s rad, good, meh, bad and awful become 9, 7, 5, 3 and 1. Activities become feelings where they name one, and otherwise stay in the text.',
   journal: 'A backup from this app, with its verses and notes.',
 };
 
@@ -45,7 +45,13 @@ export function PlanPreview({
     <>
       <SceneCard sceneKey="fishingHarbor" title={title} message={dateRange} />
       <ListGroup>
-        <InfoRow icon={FileText} label={fileName} description={FORMAT_DESCRIPTIONS[plan.format]} />
+        {skippedRows.length > 0 && (
+          <InfoRow
+            icon={ListX}
+            label={`${formatCount(skippedRows.length, 'row')} can’t be read`}
+            description="You’ll see where and why at the end."
+          />
+        )}
         {unknownMoods.length > 0 && (
           <InfoRow
             icon={SlidersHorizontal}
@@ -67,13 +73,7 @@ export function PlanPreview({
             description={`A note over ${formatInteger(MAX_ENTRY_TEXT_LENGTH)} characters continues in another entry.`}
           />
         )}
-        {skippedRows.length > 0 && (
-          <InfoRow
-            icon={ListX}
-            label={`${formatCount(skippedRows.length, 'row')} can’t be read`}
-            description="You’ll see where and why at the end."
-          />
-        )}
+        <InfoRow icon={FileText} label={fileName} description={FORMAT_DESCRIPTIONS[plan.format]} />
       </ListGroup>
     </>
   );

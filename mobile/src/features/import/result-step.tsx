@@ -1,4 +1,3 @@
-import { formatCount } from '@faith-journal/domain/text/format-count';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,34 +14,39 @@ import { useBottomPadding } from '../../ui/use-bottom-padding';
 import { ImportHeader } from './import-header';
 import type { ImportReport } from './import-report';
 
-export function ResultStep({ report }: { report: ImportReport }): ReactElement {
-  const { title, message, addedEntryCount, skippedRows } = report;
+interface ResultStepProps {
+  report: ImportReport;
+  onChooseFile: () => void;
+}
+
+export function ResultStep({ report, onChooseFile }: ResultStepProps): ReactElement {
+  const { title, message, hasAddedRecords, skippedRows } = report;
   const navigation = useAppNavigation();
   const paddingBottom = useBottomPadding();
-  const hasSkippedRows = skippedRows.length > 0;
-  const skippedRowsTitle = `${formatCount(skippedRows.length, 'row')} skipped`;
-  useAnnouncement(`${title}. ${hasSkippedRows ? skippedRowsTitle : message}`);
+  useAnnouncement(`${title}. ${message}`);
 
   const summary = (
     <EmptyState sceneKey="fishingHarbor" title={title} message={message}>
-      {addedEntryCount > 0 ? (
+      {hasAddedRecords ? (
         <Button
           isCompact
           label="Open my journal"
           onPress={() => navigation.popTo('Tabs', { screen: 'Journal' })}
         />
       ) : (
-        <Button isCompact label="Back to Settings" onPress={() => navigation.goBack()} />
+        <Button isCompact label="Choose another file" onPress={onChooseFile} />
       )}
     </EmptyState>
   );
-  if (!hasSkippedRows) return <ScrollScreen header={<ImportHeader />}>{summary}</ScrollScreen>;
+  if (skippedRows.length === 0) {
+    return <ScrollScreen header={<ImportHeader />}>{summary}</ScrollScreen>;
+  }
 
   const listHeader = (
     <View style={styles.listHeader}>
       {summary}
       <AppText role="heading" variant="overline" color="textMuted">
-        {skippedRowsTitle}
+        Skipped rows
       </AppText>
       <AppText variant="caption" color="textMuted">
         You can correct the file and import it again. Nothing is added twice.

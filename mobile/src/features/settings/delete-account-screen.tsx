@@ -38,7 +38,7 @@ export function DeleteAccountScreen({
           <InfoRow
             icon={Trash}
             label="At once"
-            description="Your entries, verses, notes, reminders and settings leave this phone and our server, and you are signed out."
+            description="Your entries, verses, notes, reminders and settings are erased from this phone and our server, and you are signed out."
           />
           <InfoRow
             icon={Smartphone}

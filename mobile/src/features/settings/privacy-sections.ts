@@ -74,7 +74,7 @@ export const PRIVACY_SECTIONS: readonly { title: string; rows: InfoRowProps[] }[
     ],
   },
   {
-    title: 'What never is',
+    title: 'What is never sent',
     rows: [
       {
         icon: Lock,

@@ -44,7 +44,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
 
   return (
     <>
-      <View aria-hidden={isConsentSheetOpen} style={styles.container}>
+      <View aria-hidden={isConsentSheetOpen} collapsable={false} style={styles.container}>
         <ScrollScreen header={<ScreenHeader title="Settings" onBack={() => navigation.goBack()} />}>
           <ListGroup title="Reading">
             <LinkRow
