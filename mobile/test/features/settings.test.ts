@@ -1,0 +1,201 @@
+import { buildEntry } from '@faith-journal/domain/test/build-entry';
+import { screen } from '@testing-library/react-native';
+import { fillCheckIn, saveCheckIn } from '../app/check-in-steps';
+import {
+  createTestApp,
+  enterText,
+  pressControl,
+  renderApp,
+  runAction,
+  setSwitch,
+} from '../app/render-app';
+import { openSettingsPage } from '../app/settings-steps';
+
+const USER_ID = 'test-user';
+
+it.each([
+  ['Translation, KJV', /^ESV/, { translation: 'ESV' }],
+  ['Theme, System', /^Dark/, { theme: 'dark' }],
+])('saves the option chosen under "%s"', async (rowLabel, optionName, expectedSettings) => {
+  const app = await renderApp();
+  await openSettingsPage(rowLabel);
+
+  await pressControl(optionName, 'radio');
+
+  expect(app.server.getUser()).toMatchObject(expectedSettings);
+});
+
+describe('AI consent', () => {
+  async function toggleConsent(aiConsent) {
+    const app = await renderApp({ user: { aiConsent } });
+    await pressControl('Settings');
+    await setSwitch('Verses chosen by AI', aiConsent !== 'granted');
+    return app;
+  }
+
+  it('is not granted by the switch alone', async () => {
+    const app = await toggleConsent('declined');
+
+    expect(app.server.getUser().aiConsent).toBe('declined');
+  });
+
+  it('is granted in the sheet', async () => {
+    const app = await toggleConsent('declined');
+
+    await pressControl('Use AI');
+
+    expect(app.server.getUser().aiConsent).toBe('granted');
+  });
+
+  it('is withdrawn without a question', async () => {
+    const app = await toggleConsent('granted');
+
+    expect(app.server.getUser().aiConsent).toBe('declined');
+  });
+
+  it.each([
+    ['granted', /^AI is on/],
+    ['unset', /^AI is off/],
+  ])('is stated on the Privacy page when %s', async (aiConsent, expectedText) => {
+    await renderApp({ user: { aiConsent } });
+
+    await openSettingsPage('What is stored and sent');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+it('credits only the licensed translations that the server supplies', async () => {
+  const app = await renderApp();
+  app.server.setLicensedTranslations(['ESV']);
+
+  await openSettingsPage('Credits');
+
+  expect(screen.getByText(/ESV/)).toBeOnTheScreen();
+  expect(screen.queryByText('New International Version')).toBeNull();
+});
+
+describe('sign-out', () => {
+  function expectConfirmation(app, confirmLabel: string) {
+    expect(app.dialogs.requestConfirmation).toHaveBeenLastCalledWith(
+      expect.objectContaining({ confirmLabel }),
+    );
+  }
+
+  it('erases the store after confirmation', async () => {
+    const app = await renderApp({ entries: [buildEntry()] });
+
+    await openSettingsPage('Sign out');
+
+    expectConfirmation(app, 'Sign out');
+    expect(app.accountStores.hasStore(USER_ID)).toBe(false);
+  });
+
+  it('keeps the store when cancelled', async () => {
+    const app = await renderApp();
+    app.dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await openSettingsPage('Sign out');
+
+    expect(app.accountStores.hasStore(USER_ID)).toBe(true);
+  });
+
+  it.each([
+    ['an unsynced entry', saveCheckIn],
+    ['a draft', fillCheckIn],
+  ])('warns before erasing %s', async (_, writeText) => {
+    const app = await renderApp({ user: { aiConsent: 'declined' } });
+    app.network.setOffline(true);
+    await writeText('Only on this phone');
+    await app.restartApp();
+
+    await openSettingsPage('Sign out');
+
+    expectConfirmation(app, 'Erase and sign out');
+  });
+});
+
+describe('account deletion', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = createTestApp({ user: { reminderEnabled: true }, entries: [buildEntry()] });
+    app.notificationScheduler.setPermission('granted');
+    await app.startApp();
+    await openSettingsPage('Delete account');
+  });
+
+  async function confirmDeletion(confirmationText = 'DELETE') {
+    await enterText('Type DELETE to confirm', confirmationText);
+    await pressControl('Delete my account');
+  }
+
+  it.each(['', 'DELET'])('keeps the account with the confirmation "%s"', async (text) => {
+    await confirmDeletion(text);
+
+    expect(app.server.listEntries()).toHaveLength(1);
+  });
+
+  it.each(['DELETE', 'delete '])('deletes the account with the confirmation "%s"', async (text) => {
+    await confirmDeletion(text);
+
+    expect(app.server.listEntries()).toEqual([]);
+    expect(screen.getByRole('button', { name: 'Sign in with Apple' })).toBeOnTheScreen();
+  });
+
+  it('erases the store', async () => {
+    await confirmDeletion();
+
+    expect(app.accountStores.hasStore(USER_ID)).toBe(false);
+  });
+
+  it('cancels the reminders', async () => {
+    expect(await app.notificationScheduler.listReminders()).not.toEqual([]);
+
+    await confirmDeletion();
+
+    expect(await app.notificationScheduler.listReminders()).toEqual([]);
+  });
+
+  it('erases the store when the response is lost', async () => {
+    app.network.dropNextResponse('users.deleteAccount');
+
+    await confirmDeletion();
+
+    expect(app.accountStores.hasStore(USER_ID)).toBe(false);
+  });
+
+  it('erases nothing while offline', async () => {
+    app.network.setOffline(true);
+
+    await confirmDeletion();
+
+    expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+    expect(app.accountStores.hasStore(USER_ID)).toBe(true);
+  });
+
+  it('succeeds on a retry after reconnecting', async () => {
+    app.network.setOffline(true);
+    await confirmDeletion();
+    await runAction(() => app.network.setOffline(false));
+
+    await pressControl('Delete my account');
+
+    expect(app.server.listEntries()).toEqual([]);
+  });
+
+  it('reports a server failure', async () => {
+    const error = { code: -32603, message: '', data: { code: 'INTERNAL_SERVER_ERROR' } };
+    jest.spyOn(app.server, 'handleRequest').mockReturnValue({ error });
+
+    await confirmDeletion();
+
+    expect(screen.getByText(/couldn’t finish deleting/)).toBeOnTheScreen();
+  });
+
+  it('offers an export first', async () => {
+    await pressControl('Export your journal first');
+
+    expect(screen.getByRole('button', { name: 'Export as JSON' })).toBeOnTheScreen();
+  });
+});
