@@ -76,7 +76,7 @@ test('sync states', async ({ page, openApp, device, consoleMonitor, captureScree
   await page.route(/entries\.update/, (route) => route.fulfill({ status: 400, json: { error } }));
   await openEntry(page, 'First draft');
   await editEntryText(page, 'A long walk by the river.');
-  await page.getByRole('button', { name: 'Not synced' }).waitFor();
+  await page.getByRole('button', { name: 'Edit and try again' }).waitFor();
   await captureScreen('rejected');
 
   await pressButton(page, 'Back');

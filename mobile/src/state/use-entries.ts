@@ -8,7 +8,7 @@ import { listEntriesInRange, listRecentEntries } from './entry-queries';
 import { getEntryStatus, type EntryStatus } from './sync-status';
 import { trackEntry } from './track-entry';
 
-export { getEntryDate, getEntryId } from '../storage/entry-key';
+export { getEntryDate };
 
 export function useEntryIndex(): EntryIndex {
   return useAccountSelector((account) => account.storage.entries.getIndex());

@@ -2,9 +2,7 @@ import type { Entry } from '@faith-journal/domain/entries/entry';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useShowSnackbar } from '../../components/snackbar-provider';
-import { SyncChip } from '../../components/sync-chip';
 import type { StackScreenProps } from '../../route-params';
 import { useAccount } from '../../state/account-context';
 import { useDependencies } from '../../state/dependencies-context';
@@ -88,20 +86,8 @@ export function EntryDetailScreen({
     </>
   );
   return (
-    <ScrollScreen
-      header={
-        <TopBar leading={backButton} trailing={actions}>
-          <View style={styles.syncChip}>
-            <SyncChip />
-          </View>
-        </TopBar>
-      }
-    >
+    <ScrollScreen header={<TopBar leading={backButton} trailing={actions} />}>
       <EntryContent entry={entry} />
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  syncChip: { alignItems: 'center' },
-});
