@@ -5,17 +5,25 @@ import { MIN_TOUCH_SIZE, SCREEN_PADDING, spacing } from './tokens';
 interface TopBarProps {
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Each side reserves the width of this many controls, so that children stay centred. */
+  reservedControlCount?: 1 | 2;
   /** Centred between the controls, such as a StepIndicator. */
   children?: ReactNode;
 }
 
 /** A row of controls at the top of a screen that has no title there. */
-export function TopBar({ leading, trailing, children }: TopBarProps): ReactElement {
+export function TopBar({
+  leading,
+  trailing,
+  reservedControlCount = 2,
+  children,
+}: TopBarProps): ReactElement {
+  const minWidth = reservedControlCount * (MIN_TOUCH_SIZE + spacing.md) - spacing.md;
   return (
     <View style={styles.bar}>
-      <View style={styles.controls}>{leading}</View>
+      <View style={[styles.controls, { minWidth }]}>{leading}</View>
       <View style={styles.center}>{children}</View>
-      <View style={[styles.controls, styles.trailingControls]}>{trailing}</View>
+      <View style={[styles.controls, styles.trailingControls, { minWidth }]}>{trailing}</View>
     </View>
   );
 }
@@ -28,13 +36,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_PADDING,
     paddingVertical: spacing.xs,
   },
-  // Both sides are two controls wide, so that children stay centred.
-  controls: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    minWidth: 2 * MIN_TOUCH_SIZE + spacing.md,
-    minHeight: MIN_TOUCH_SIZE,
-  },
+  controls: { flexDirection: 'row', gap: spacing.md, minHeight: MIN_TOUCH_SIZE },
   trailingControls: { justifyContent: 'flex-end' },
   center: { flex: 1 },
 });

@@ -74,12 +74,12 @@ describe('list', () => {
   });
 
   it.each([
-    ['By date', ['Psalm 23:1', '1 Peter 5:7', 'Genesis 1:1']],
-    ['By book', ['Genesis 1:1', 'Psalm 23:1', '1 Peter 5:7']],
-  ])('sorts the verses %s', async (order, expectedReferences) => {
+    ['date', ['Psalm 23:1', '1 Peter 5:7', 'Genesis 1:1']],
+    ['book', ['Genesis 1:1', 'Psalm 23:1', '1 Peter 5:7']],
+  ])('sorts the verses by %s', async (order, expectedReferences) => {
     await openBibleStudy({ 'PSA 23:1': null, '1PE 5:7': null, 'GEN 1:1': null });
 
-    await pressControl(order, 'tab');
+    await pressControl(new RegExp(order, 'i'), 'tab');
 
     expect(listReferences()).toEqual(expectedReferences);
   });

@@ -13,12 +13,8 @@ import { AppText } from '../../ui/app-text';
 import { EntranceView } from '../../ui/entrance-view';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, spacing } from '../../ui/tokens';
+import { useLargeText } from '../../ui/use-large-text';
 import { SavedVerseCard } from './saved-verse-card';
-
-const ORDER_OPTIONS: { value: SavedVerseOrder; label: string }[] = [
-  { value: 'date', label: 'By date' },
-  { value: 'book', label: 'By book' },
-];
 
 function renderSavedVerse({ item, index }: ListRenderItemInfo<SavedVerse>): ReactElement {
   return (
@@ -31,6 +27,11 @@ function renderSavedVerse({ item, index }: ListRenderItemInfo<SavedVerse>): Reac
 export function SavedVerseList({ savedVerses }: { savedVerses: SavedVerse[] }): ReactElement {
   const [order, setOrder] = useState<SavedVerseOrder>('date');
   const sortedVerses = useMemo(() => sortSavedVerses(savedVerses, order), [savedVerses, order]);
+  const isLargeText = useLargeText();
+  const orderOptions: { value: SavedVerseOrder; label: string }[] = [
+    { value: 'date', label: isLargeText ? 'Date' : 'By date' },
+    { value: 'book', label: isLargeText ? 'Book' : 'By book' },
+  ];
   const summary = (
     <View style={styles.summary}>
       <AppText variant="overline" color="textMuted" style={styles.count}>
@@ -44,7 +45,7 @@ export function SavedVerseList({ savedVerses }: { savedVerses: SavedVerse[] }): 
       <View style={styles.orderControl}>
         <SegmentedControl
           label="Sort order"
-          options={ORDER_OPTIONS}
+          options={orderOptions}
           value={order}
           onChange={setOrder}
         />

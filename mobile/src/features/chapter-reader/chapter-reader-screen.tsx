@@ -35,6 +35,7 @@ export function ChapterReaderScreen({
   return (
     <Screen>
       <TopBar
+        reservedControlCount={1}
         leading={<BackButton onPress={() => navigation.goBack()} />}
         trailing={
           <BundledTranslationControl

@@ -43,6 +43,7 @@ export function GuidedPrayerScreen({
   const skyContent = (
     <>
       <TopBar
+        reservedControlCount={1}
         leading={<IconButton icon={X} label="Close" variant="sceneOnSky" onPress={closeScreen} />}
         trailing={
           !isFirstStep && (
