@@ -11,3 +11,26 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// Each shape becomes a host element. The real components cost more than the rest of a screen.
+jest.mock('react-native-svg', () => {
+  const names = [
+    'Circle',
+    'Defs',
+    'G',
+    'Line',
+    'LinearGradient',
+    'Path',
+    'Polyline',
+    'Polygon',
+    'Ellipse',
+    'Rect',
+    'Stop',
+    'Svg',
+  ];
+  return {
+    __esModule: true,
+    default: 'Svg',
+    ...Object.fromEntries(names.map((name) => [name, name])),
+  };
+});
