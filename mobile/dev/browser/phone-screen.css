@@ -66,3 +66,8 @@ body::before {
     border-radius: 3px;
   }
 }
+
+/* react-native-web ignores thumbColor while a Switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -1,7 +1,12 @@
 import { parseRefKey, type VerseRef } from '@faith-journal/domain/bible/verse-ref';
 import { addDays, type LocalDate, type LocalTime } from '@faith-journal/domain/calendar/local-date';
 import { getInstant, type LocalDateTime } from '@faith-journal/domain/calendar/time-zone';
-import { EntrySchema, hasTextOrTags, type Entry } from '@faith-journal/domain/entries/entry';
+import {
+  EntrySchema,
+  hasTextOrTags,
+  type Entry,
+  type Reflection,
+} from '@faith-journal/domain/entries/entry';
 import { REPEAT_WINDOW_DAYS } from '@faith-journal/domain/entries/recommendation';
 import { matchPassages } from '@faith-journal/domain/passages/match-passages';
 import type { SavedVerse } from '@faith-journal/domain/verses/saved-verse';
@@ -33,7 +38,7 @@ function formatSampleUuid(digits: string): string {
 
 function isMissedDay(ageDays: number): boolean {
   const daysBeforeStreak = ageDays - STREAK_DAY_COUNT;
-  return daysBeforeStreak >= 0 && [0, 4, 5, 10].includes(daysBeforeStreak % 13);
+  return daysBeforeStreak >= 0 && [0, 9, 10, 22].includes(daysBeforeStreak % 37);
 }
 
 /** Returns the time of each entry, newest first. None is later than now. */
@@ -48,6 +53,15 @@ function listCheckInTimes(now: LocalDateTime): LocalDateTime[] {
     );
 }
 
+/** The newest entries follow reflections.json in order. Older moods rise and fall over months. */
+function chooseReflection(index: number): Reflection {
+  const seasonalMood = 6 + 2.5 * Math.sin(index / 25);
+  const candidates = reflections.filter(
+    ({ mood }) => index < reflections.length || Math.abs(mood - seasonalMood) <= 2,
+  );
+  return v.parse(ReflectionSchema, candidates[index % candidates.length]);
+}
+
 function listRecentRefs(entries: Entry[], localDate: LocalDate): VerseRef[] {
   const startDate = addDays(localDate, -REPEAT_WINDOW_DAYS);
   return entries
@@ -58,7 +72,7 @@ function listRecentRefs(entries: Entry[], localDate: LocalDate): VerseRef[] {
 function buildEntries(now: LocalDateTime, timeZone: string): Entry[] {
   const checkIns = listCheckInTimes(now).map((dateTime, index) => ({
     ...dateTime,
-    ...v.parse(ReflectionSchema, reflections[index % reflections.length]),
+    ...chooseReflection(index),
   }));
 
   const entries: Entry[] = [];

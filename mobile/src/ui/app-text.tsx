@@ -24,7 +24,7 @@ const SCENE_TEXT_COLORS = {
   sceneAccent: sceneColors.accent,
 };
 
-export type TextColor = ColorName | keyof typeof SCENE_TEXT_COLORS;
+type TextColor = ColorName | keyof typeof SCENE_TEXT_COLORS;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

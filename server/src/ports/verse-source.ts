@@ -1,7 +1,7 @@
 import type { LicensedTranslation } from '@faith-journal/domain/bible/translations';
 import type { VerseRef } from '@faith-journal/domain/bible/verse-ref';
 
-export interface Passage {
+interface Passage {
   text: string;
   copyright: string;
 }
