@@ -21,6 +21,7 @@ export const buildDailyVerseTask: Task = {
 export const buildScheduledDailyVerseTask: Task = {
   name: BUILD_SCHEDULED_DAILY_VERSE_TASK,
   runner: 'batch',
+  minStartIntervalMs: 20,
   run: buildDailyVerseTask.run,
 };
 

@@ -5,9 +5,10 @@ import { recordHeartbeat, requeueStaleJobs } from '../repositories/runner-heartb
 import type { ServerDependencies } from '../services/server-dependencies';
 import { createRunnerOptions } from './runner-options';
 import type { Task } from './task';
+import { throttleTask } from './throttle-task';
 
 /** A job mostly waits for the model, and holds no database connection while it does. */
-const CONCURRENCY_BY_RUNNER: Record<Task['runner'], number> = { interactive: 30, batch: 10 };
+const CONCURRENCY_BY_RUNNER: Record<Task['runner'], number> = { interactive: 30, batch: 150 };
 const HEARTBEAT_INTERVAL_MS = 5000;
 const RESTART_DELAY_MS = 1000;
 /** Lower runs first, so a scheduled job does not wait behind a batch. */
@@ -20,7 +21,7 @@ export function startJobRunners(
 ): () => Promise<void> {
   const stopController = new AbortController();
   const runnerPromises = Object.entries(CONCURRENCY_BY_RUNNER).map(([runnerName, concurrency]) => {
-    const runnerTasks = tasks.filter((task) => task.runner === runnerName);
+    const runnerTasks = tasks.filter((task) => task.runner === runnerName).map(throttleTask);
     const cronItems = runnerTasks.flatMap(({ name, schedule }) =>
       schedule
         ? { task: name, match: schedule, options: { priority: SCHEDULED_JOB_PRIORITY } }

@@ -7,6 +7,8 @@ export interface Task {
   runner: 'interactive' | 'batch';
   /** A cron pattern in UTC. One instance enqueues each occurrence. */
   schedule?: string;
+  /** Spaces the starts of this task's jobs on one instance, which bounds their share of its CPU. */
+  minStartIntervalMs?: number;
   /** Must be idempotent. A rejection is retried with backoff, except UserNotFoundError. */
   run: (dependencies: ServerDependencies, payload: unknown) => Promise<void>;
 }
