@@ -11,13 +11,16 @@ export const TimeZoneSchema = v.pipe(
   v.check(isTimeZone, 'must be an IANA time zone name'),
 );
 
-// Constructing a formatter is far slower than using one.
-let cachedFormatter: { timeZone: string; formatter: Intl.DateTimeFormat } | undefined;
+// A formatter is slow to construct and holds native memory, so each zone gets only one.
+const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 
 // Time zone libraries fail on Hermes; a numeric en-US format is identical on every engine.
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  if (cachedFormatter?.timeZone !== timeZone) {
-    const formatter = new Intl.DateTimeFormat('en-US', {
+  // Zone names are case-insensitive, so lowercase keys bound the size of the map.
+  const zoneKey = timeZone.toLowerCase();
+  let formatter = formattersByZone.get(zoneKey);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', {
       timeZone,
       hourCycle: 'h23',
       year: 'numeric',
@@ -26,9 +29,9 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
       hour: '2-digit',
       minute: '2-digit',
     });
-    cachedFormatter = { timeZone, formatter };
+    formattersByZone.set(zoneKey, formatter);
   }
-  return cachedFormatter.formatter;
+  return formatter;
 }
 
 export function isTimeZone(name: string): boolean {
