@@ -7,6 +7,8 @@ export type LocalTime = string;
 
 export const DAY_MS = 86_400_000;
 
+const TIMESTAMP_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-\d\dT(?:[01]\d|2[0-3])(?::[0-5]\d){2}\.\d{3}Z$/;
+
 export const LocalDateSchema = v.pipe(
   v.string('must be a string'),
   v.check(isLocalDate, 'must be a calendar date from 1900 on, formatted as YYYY-MM-DD'),
@@ -22,7 +24,9 @@ export const TimestampSchema = v.pipe(
 );
 
 function isTimestamp(text: string): boolean {
-  return text >= '1900' && new Date(text).toJSON() === text;
+  if (text < '1900' || !TIMESTAMP_PATTERN.test(text)) return false;
+  // Date moves a day that its month lacks, such as February 30, into the next month.
+  return new Date(text).getUTCDate() === Number(text.slice(8, 10));
 }
 
 export function isLocalDate(text: string): boolean {

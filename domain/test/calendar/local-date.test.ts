@@ -1,5 +1,11 @@
+import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { addDays, countDaysBetween, isLocalDate } from '../../src/calendar/local-date';
+import {
+  addDays,
+  countDaysBetween,
+  isLocalDate,
+  TimestampSchema,
+} from '../../src/calendar/local-date';
 
 describe('isLocalDate', () => {
   it.each(['1900-01-01', '2024-02-29'])('accepts %s', (text) => {
@@ -12,6 +18,22 @@ describe('isLocalDate', () => {
       expect(isLocalDate(text)).toBe(false);
     },
   );
+});
+
+describe('TimestampSchema', () => {
+  it('accepts the last instant of a leap day', () => {
+    expect(v.is(TimestampSchema, '2024-02-29T23:59:59.999Z')).toBe(true);
+  });
+
+  it.each([
+    '2027-04-31T00:00:00.000Z',
+    '2027-01-00T00:00:00.000Z',
+    '2027-01-09T24:00:00.000Z',
+    '2027-01-09T12:60:00.000Z',
+    '2027-01-09T12:00:00Z',
+  ])('rejects "%s"', (text) => {
+    expect(v.is(TimestampSchema, text)).toBe(false);
+  });
 });
 
 describe.each([
