@@ -1,4 +1,5 @@
 import { formatRefKey, type VerseRef } from '@faith-journal/domain/bible/verse-ref';
+import { rebaseNoteEdit } from '@faith-journal/domain/sync/joined-note';
 import type { SavedVerse } from '@faith-journal/domain/verses/saved-verse';
 import type { NoteDraft } from '../storage/note-draft';
 import type { Account } from './account';
@@ -15,11 +16,12 @@ export function hasNoteDraft(account: Account): boolean {
     .some(({ baseVerse }) => getSavedVerse(account, baseVerse.ref) !== undefined);
 }
 
-/** Resumes the stored draft, if any. It keeps its base if the note has changed since, to join both. */
+/** Resumes the stored draft, if any, together with whatever the note has gained since. */
 export function openNoteDraft(account: Account, savedVerse: SavedVerse): NoteDraft {
   const draft = getNoteDraft(account, savedVerse.ref);
-  if (draft && draft.baseVerse.note !== savedVerse.note) return draft;
-  return { baseVerse: savedVerse, text: draft?.text ?? savedVerse.note ?? '' };
+  const { note } = savedVerse;
+  const text = draft ? rebaseNoteEdit(draft.text, draft.baseVerse.note, note) : (note ?? '');
+  return { baseVerse: savedVerse, text };
 }
 
 /** Runs on every keystroke, so it does not notify other screens. */

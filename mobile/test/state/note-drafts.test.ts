@@ -55,19 +55,23 @@ it('joins a resumed draft with a note that changed meanwhile', async () => {
   expect(getSavedVerse(account, REF).note).toBe(joinNotes('Changed', 'Draft'));
 });
 
-it('replaces a note whose save a crash interrupted', () => {
+it('does not repeat the text of a draft whose note an import extended', async () => {
+  const { account, baseVerse } = await createDeviceWithNoteDraft();
+  const extendedVerse = setVerseNote(account, baseVerse, joinNotes('Original', 'Imported'));
+
+  saveNoteDraft(account, openNoteDraft(account, extendedVerse));
+
+  expect(getSavedVerse(account, REF).note).toBe(joinNotes('Imported', 'Draft'));
+});
+
+it('removes a draft whose save a crash interrupted', () => {
   const device = createTestDevice();
-  const draft = { baseVerse: saveVerse(device.account, REF), text: 'First' };
+  const draft = { baseVerse: saveVerse(device.account, REF), text: 'Saved' };
   writeNoteDraft(device.account, draft);
   device.keyValueStore.setWriteLimit(1);
   expect(() => saveNoteDraft(device.account, draft)).toThrow('write limit');
+
   device.restartApp();
-  const { account } = device;
 
-  saveNoteDraft(account, {
-    ...openNoteDraft(account, getSavedVerse(account, REF)),
-    text: 'Second',
-  });
-
-  expect(getSavedVerse(account, REF).note).toBe('Second');
+  expect(device.listStoreKeys('noteDraft/')).toEqual([]);
 });
