@@ -72,6 +72,9 @@ export function createManualNetwork(sendRequest: (request: HttpRequest) => Promi
         await sendRequest(sentMutations.at(-1 - (age % sentMutations.length)));
       }
     },
+    async repeatAllMutations() {
+      for (const request of sentMutations) await sendRequest(request);
+    },
     disconnect() {
       isOffline = true;
       failRequest();

@@ -63,7 +63,8 @@ export const ACTIONS = {
   delayResponse: defineAction(2, delayResponse, index),
   loseResponse: defineAction(2, loseResponse, index),
   loseRequest: defineAction(1, ({ network }) => network.failRequest()),
-  repeatRequest: defineAction(3, ({ network }, age) => network.repeatMutation(age), fc.nat(5)),
+  repeatRequest: defineAction(2, ({ network }, age) => network.repeatMutation(age), fc.nat(5)),
+  repeatAllRequests: defineAction(1, ({ network }) => network.repeatAllMutations()),
   goOffline: defineAction(1, ({ network }) => network.disconnect()),
   skewClock: defineAction(
     1,
