@@ -51,3 +51,13 @@ it('has no unsynced data after the draft is discarded', () => {
 
   expect(hasUnsyncedData(device.account)).toBe(false);
 });
+
+it('notifies no screen of a keystroke', () => {
+  const { device, draft } = createDraft();
+  const listener = jest.fn();
+  device.account.store.subscribe(listener);
+
+  writeDraft(device.account, { ...draft, text: 'Half a thought,' });
+
+  expect(listener).not.toHaveBeenCalled();
+});
