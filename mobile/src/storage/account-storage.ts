@@ -64,14 +64,23 @@ export interface AccountStorage {
   unreadableValues: Table<UnreadableValue>;
 }
 
-/** Completes each save that a crash interrupted between its two writes. */
+/**
+ * Completes each save whose second write, the removal of the draft, a crash or a full disk
+ * prevented. The server would ignore another save of that draft as a repeat.
+ */
 function removeSavedDrafts({ drafts, entries }: AccountStorage): void {
   for (const { entryId, writeId } of drafts.listRecords()) {
-    if (entries.queue.getRecord(entryId)?.writeIds.includes(writeId)) drafts.removeRecord(entryId);
+    const records = [
+      entries.queue.getRecord(entryId),
+      entries.confirmed.getRecordById(entryId),
+      // A conflict copy has the write ID as its ID.
+      entries.confirmed.getRecordById(writeId),
+    ];
+    if (records.some((record) => record?.writeIds.includes(writeId))) drafts.removeRecord(entryId);
   }
 }
 
-/** A note draft that outlives its save has an outdated base, and would conflict with that save. */
+/** A note draft that outlives its save would bring its text back after a later edit. */
 function removeSavedNoteDrafts({ noteDrafts, savedVerseQueue }: AccountStorage): void {
   for (const refKey of noteDrafts.listKeys()) {
     const queuedRecord = savedVerseQueue.getRecord(refKey);

@@ -40,6 +40,18 @@ it.each([
   expect({ draftCount, entryCount: device.listEntries().length }).toEqual(expectedCounts);
 });
 
+it('removes at start-up a draft that outlived the upload of its save', async () => {
+  const { device, draft } = createDraft();
+  // MMKV does not throw when a removal fails.
+  jest.spyOn(device.keyValueStore, 'removeKey').mockReturnValueOnce(undefined);
+  saveDraft(device.account, draft);
+  await device.runSync();
+
+  device.restartApp();
+
+  expect(listDrafts(device.account)).toEqual([]);
+});
+
 it('counts a draft as unsynced data', () => {
   expect(hasUnsyncedData(createDraft().device.account)).toBe(true);
 });
