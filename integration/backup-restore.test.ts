@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { deleteEntry } from '../mobile/src/state/entry-actions';
+import { createBackup } from '../server/test/support/database-backup';
 import { setUpTestServer } from '../server/test/support/test-server';
-import { createBackup } from './support/database-backup';
 import { createHttpDevice } from './support/http-device';
 import { runResetSyncEpoch, startServerProcess } from './support/server-process';
 

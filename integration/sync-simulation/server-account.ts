@@ -10,8 +10,8 @@ import { resetSyncEpoch } from '../../server/src/repositories/sync-state';
 import { updateSettings } from '../../server/src/repositories/users';
 import { pullChanges } from '../../server/src/services/pull-changes';
 import { createSession } from '../../server/src/services/sessions';
+import { createBackup } from '../../server/test/support/database-backup';
 import type { TestServer } from '../../server/test/support/test-server';
-import { createBackup } from '../support/database-backup';
 import type { HttpRequest } from './manual-network';
 
 export type ServerAccount = Awaited<ReturnType<typeof createServerAccount>>;

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
+import { beforeEach } from 'vitest';
 import { buildSavedVerse, RECOMMENDATIONS } from './build-records';
+import { createBackup } from './database-backup';
 
 /** Creates a user with a row in every table of user data, and with one waiting job. */
 export async function createPopulatedUser({ createTestUser, runJobs }, text = 'Private text') {
@@ -20,6 +22,13 @@ export async function createPopulatedUser({ createTestUser, runJobs }, text = 'P
   await runJobs();
   await api.generatedTexts.report.mutate(textKey);
   return { ...user, entry, savedVerse, textKey, deviceId };
+}
+
+/** Creates one populated user for a test file, and restores their rows before each test. */
+export async function setUpPopulatedUser(server, text?: string) {
+  const user = await createPopulatedUser(server, text);
+  beforeEach(await createBackup(server.database));
+  return user;
 }
 
 /** Returns the name of every table that has a user_id column, including tables added later. */

@@ -54,6 +54,7 @@ export async function setUpTestServer(options: ServerOptions = DEFAULT_OPTIONS) 
       delete from graphile_worker._private_jobs`);
   }
 
+  await clearDatabase();
   beforeEach(() => {
     vi.resetAllMocks();
     clock.setTime();

@@ -1,6 +1,6 @@
 import { getTableName } from 'drizzle-orm';
-import type { Database } from '../../server/src/database/database';
-import * as schema from '../../server/src/database/schema';
+import type { Database } from '../../src/database/database';
+import * as schema from '../../src/database/schema';
 
 const TABLE_NAMES = Object.values(schema).map(getTableName);
 
