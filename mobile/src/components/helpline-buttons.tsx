@@ -37,5 +37,5 @@ export function HelplineButtons({ call, text }: Pick<Helpline, 'call' | 'text'>)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

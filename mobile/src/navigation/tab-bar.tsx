@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppPressable } from '../ui/app-pressable';
 import { AppText } from '../ui/app-text';
+import { TabList } from '../ui/tab-list';
 import { createStylesHook, useTheme } from '../ui/theme';
 import { radius, spacing } from '../ui/tokens';
 
@@ -26,10 +27,7 @@ export function TabBar({
   }
 
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.xs, spacing.sm) }]}
-    >
+    <TabList style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
       {state.routes.map((route, index) => {
         const options = descriptors[route.key]?.options;
         const label = options?.title ?? route.name;
@@ -64,7 +62,7 @@ export function TabBar({
           </AppPressable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

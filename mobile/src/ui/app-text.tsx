@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, type TextProps } from 'react-native';
 import { useTheme, type ColorName } from './theme';
-import { sceneColors, typography } from './tokens';
+import { sceneColors, SCREEN_PADDING, spacing, typography } from './tokens';
 
 export type TextVariant = keyof typeof styles;
 
@@ -18,6 +18,11 @@ export const MAX_FONT_SCALES: Record<TextVariant, number> = {
   overline: 2.2,
 };
 
+/** The width of "unrighteousness." in Newsreader. */
+const LONG_WORD_WIDTH_EM = 7.15;
+/** The padding of a screen and of a card, on both sides. */
+const TOTAL_HORIZONTAL_PADDING = 2 * (SCREEN_PADDING + spacing.xl);
+
 const SCENE_TEXT_COLORS = {
   sceneText: sceneColors.text,
   sceneTextMuted: sceneColors.textMuted,
@@ -26,23 +31,32 @@ const SCENE_TEXT_COLORS = {
 
 type TextColor = ColorName | keyof typeof SCENE_TEXT_COLORS;
 
+/** Returns the largest scale at which a long word fits on one line, and at least 1. */
+function calculateFittingFontScale(fontSize: number, windowWidth: number): number {
+  return Math.max((windowWidth - TOTAL_HORIZONTAL_PADDING) / (LONG_WORD_WIDTH_EM * fontSize), 1);
+}
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: TextColor;
   isCentered?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant],
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = { ...useTheme().colors, ...SCENE_TEXT_COLORS };
+  const fontSize = StyleSheet.flatten([style]).fontSize ?? styles[variant].fontSize;
+  const fittingFontScale = calculateFittingFontScale(fontSize, useWindowDimensions().width);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, fittingFontScale)}
       style={[
         styles[variant],
         { color: colors[color] },

@@ -1,10 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Hills, HILLS_HEIGHT } from './hills';
 import { getMoodPalette } from './mood-palette';
+import { Sky } from './sky';
 import { Stars } from './stars';
 import { SCREEN_PADDING, spacing } from './tokens';
 import { useBottomPadding } from './use-bottom-padding';
@@ -32,7 +32,6 @@ export function LandscapeScreen({
   children,
 }: LandscapeScreenProps): ReactElement {
   const palette = getMoodPalette(mood);
-  const { top, middle, horizon } = palette.skyColors;
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const backgroundColor = palette.groundColor;
@@ -40,18 +39,15 @@ export function LandscapeScreen({
     <View style={[styles.screen, { backgroundColor }]}>
       <ScrollView ref={scrollViewRef} bounces={false} contentContainerStyle={styles.content}>
         <StatusBar style="light" />
-        <LinearGradient
-          colors={[top, middle, horizon]}
-          locations={[0, 0.52, 0.86]}
-          style={[styles.sky, { paddingTop: insets.top }]}
-        >
+        <View style={[styles.sky, { paddingTop: insets.top }]}>
+          <Sky palette={palette} />
           <Stars opacity={horizonContent ? 0.4 : 1} />
           <View style={styles.horizon}>{horizonContent}</View>
           <View style={styles.horizon}>
             <Hills palette={palette} />
           </View>
           {skyContent}
-        </LinearGradient>
+        </View>
         <View style={[styles.ground, { backgroundColor }, !footer && { paddingBottom }]}>
           {children}
         </View>

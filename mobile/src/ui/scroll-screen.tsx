@@ -36,6 +36,7 @@ export function ScrollScreen({
         {header}
         <ScrollView
           ref={scrollViewRef}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
         >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppPressable } from './app-pressable';
 import { AppText } from './app-text';
+import { TabList } from './tab-list';
 import { createStylesHook } from './theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from './tokens';
 import { useLargeText } from './use-large-text';
@@ -25,7 +26,7 @@ export function SegmentedControl<Value>({
   const styles = useStyles();
   const isLargeText = useLargeText();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <TabList aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -50,7 +51,7 @@ export function SegmentedControl<Value>({
           </AppPressable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

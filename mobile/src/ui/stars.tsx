@@ -16,9 +16,9 @@ const STARS = Array.from({ length: STAR_COUNT }, (_, index) => ({
 /** Fills its parent with stars. */
 export function Stars({ opacity = 1 }: { opacity?: number }): ReactElement {
   return (
-    <Svg aria-hidden width="100%" height="100%" style={[StyleSheet.absoluteFill, { opacity }]}>
+    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
       {STARS.map((star, index) => (
-        <Circle key={index} fill={sceneColors.text} {...star} />
+        <Circle key={index} fill={sceneColors.text} {...star} opacity={star.opacity * opacity} />
       ))}
     </Svg>
   );
