@@ -2,13 +2,14 @@ import { buildEntry } from '@faith-journal/domain/test/build-entry';
 import { screen, within } from '@testing-library/react-native';
 import { Keyboard, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { fillCheckIn } from '../app/check-in-steps';
+import { fillCheckIn, saveCheckIn } from '../app/check-in-steps';
 import { createTestApp, pressControl, renderApp, runAction, setSwitch } from '../app/render-app';
 
 const ENTRY_TEXT = 'A private thought';
 
 async function renderAppWithLock({ isAuthenticated }) {
   const app = createTestApp({
+    user: { aiConsent: 'granted' },
     entries: [buildEntry({ localDate: '2027-01-08', text: ENTRY_TEXT })],
   });
   app.accountStores.getStore('test-user').setString('preferences', '{"isAppLockEnabled":true}');
@@ -100,6 +101,20 @@ describe('lock screen', () => {
     await leaveAndReturn(app);
 
     expect(screen.getByLabelText('Journal entry')).toHaveDisplayValue('Half a thought');
+  });
+
+  it('mutes the announcements of hidden screens', async () => {
+    const app = await renderAppWithLock({ isAuthenticated: true });
+    app.server.setJobsHeld(true);
+    await saveCheckIn('Half a thought');
+    app.deviceLock.authenticateUser.mockResolvedValue(false);
+    await leaveAndReturn(app);
+
+    await runAction(() => app.server.setJobsHeld(false), 5000);
+
+    expect(app.accessibility.announceMessage).toHaveBeenLastCalledWith(
+      'Your journal is still locked',
+    );
   });
 
   it('dismisses the keyboard', async () => {

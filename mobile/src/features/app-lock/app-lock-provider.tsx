@@ -12,6 +12,7 @@ import { useAccount } from '../../state/account-context';
 import { DependenciesContext, useDependencies } from '../../state/dependencies-context';
 import { createAppLock } from './app-lock';
 import { LockScreen } from './lock-screen';
+import { muteAnnouncementsWhileLocked } from './mute-announcements';
 import { trackSystemPrompts } from './track-system-prompts';
 import { WindowOverlay } from './window-overlay';
 
@@ -30,6 +31,9 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactEle
   const dependencies = useDependencies();
   const [promptTracker] = useState(() => trackSystemPrompts(dependencies));
   const [appLock] = useState(() => createAppLock(account, promptTracker));
+  const [contentDependencies] = useState(() =>
+    muteAnnouncementsWhileLocked(promptTracker.dependencies, appLock),
+  );
   const { status, isCovered } = useStore(appLock.store);
   const isContentHidden = isCovered || status !== 'unlocked';
 
@@ -52,7 +56,7 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactEle
     <>
       {/* Without collapsable={false}, changing aria-hidden would reparent the native screens. */}
       <View aria-hidden={isContentHidden} collapsable={false} style={styles.content}>
-        <DependenciesContext value={promptTracker.dependencies}>
+        <DependenciesContext value={contentDependencies}>
           <ContentHiddenContext value={isContentHidden}>{children}</ContentHiddenContext>
         </DependenciesContext>
       </View>

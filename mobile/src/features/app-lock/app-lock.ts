@@ -15,7 +15,7 @@ export interface AppLockState {
   isCovered: boolean;
 }
 
-interface AppLock {
+export interface AppLock {
   store: StoreApi<AppLockState>;
   /** Follows the app's lifecycle until the returned function is called. */
   startLock: () => Unsubscribe;
