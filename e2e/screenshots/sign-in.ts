@@ -1,4 +1,5 @@
 import { test } from '../harness/screenshot-fixtures';
+import { confirmAccountDeletion, openSettingsPage } from '../harness/settings-steps';
 
 test('first launch', async ({ page, device, captureScreen }) => {
   await device.openSignedOut();
@@ -19,4 +20,18 @@ test('offline', async ({ page, device, captureScreen }) => {
   await device.openSignedOut();
   await page.getByRole('button', { name: 'Sign in with Apple' }).click();
   await captureScreen('offline', { scrollTarget: page.getByRole('alert') });
+});
+
+test('after a session ends', async ({ page, openApp, device, userId, captureScreen }) => {
+  await openApp();
+  await device.setState({ userId: 'another-apple-account' });
+  await page.getByText('Please sign in again').waitFor();
+  await captureScreen('session-expired');
+
+  await device.setState({ userId });
+  await device.signIn();
+  await openSettingsPage(page, 'Delete account');
+  await confirmAccountDeletion(page);
+  await page.getByText('Your account was deleted').waitFor();
+  await captureScreen('account-deleted');
 });

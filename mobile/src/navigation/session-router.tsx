@@ -14,8 +14,9 @@ function SessionScreen(): ReactElement {
     case 'loading':
       return <Screen />;
     case 'signedOut':
+      return <SignInScreen reason={sessionState.isAccountDeleted ? 'accountDeleted' : null} />;
     case 'expired':
-      return <SignInScreen isSessionExpired={sessionState.status === 'expired'} />;
+      return <SignInScreen reason="sessionExpired" />;
     case 'unreadable':
       return <UnreadableStoreScreen requiresAppUpdate={sessionState.requiresAppUpdate} />;
     case 'signedIn':

@@ -23,7 +23,8 @@ export interface SessionPorts
 
 export type SessionState =
   /** `expired` keeps the store, and the same account continues after signing in. */
-  | { status: 'loading' | 'signedOut' | 'expired' }
+  | { status: 'loading' | 'expired' }
+  | { status: 'signedOut'; isAccountDeleted?: boolean }
   | { status: 'signedIn'; account: Account }
   /** The keychain or the store failed, or the store needs a later app version. */
   | { status: 'unreadable'; requiresAppUpdate: boolean };
@@ -94,7 +95,7 @@ export function createSession(ports: SessionPorts): Session {
 
   function handleSyncFailure(failure: ApiFailure): void {
     if (failure === 'sessionExpired') void runTransition(expireSession);
-    if (failure === 'accountDeleted') void runTransition(eraseAccount);
+    if (failure === 'accountDeleted') void runTransition(eraseDeletedAccount);
   }
 
   async function revokeSavedSession(): Promise<SavedSession | undefined> {
@@ -116,6 +117,11 @@ export function createSession(ports: SessionPorts): Session {
     await ports.notificationScheduler.cancelAllReminders();
     await deleteSavedSession(secretStore);
     return { status: 'signedOut' };
+  }
+
+  async function eraseDeletedAccount(): Promise<SessionState> {
+    await eraseAccount();
+    return { status: 'signedOut', isAccountDeleted: true };
   }
 
   async function completeSignIn(credentialRequest: Promise<AppleCredential | null>): Promise<void> {
@@ -162,7 +168,7 @@ export function createSession(ports: SessionPorts): Session {
       );
       // accountDeleted answers the repeat of a request whose response was lost.
       if (failure && failure !== 'accountDeleted') return failure;
-      await runTransition(eraseAccount);
+      await runTransition(eraseDeletedAccount);
       return null;
     },
   };

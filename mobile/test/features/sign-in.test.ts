@@ -1,6 +1,7 @@
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp } from '../app/render-app';
+import { createTestApp, enterText, pressControl, renderApp } from '../app/render-app';
+import { openSettingsPage } from '../app/settings-steps';
 
 describe('Sign-in', () => {
   it('acceptance check 1: opens Onboarding for a new account', async () => {
@@ -45,6 +46,25 @@ describe('Sign-in', () => {
     await app.restartApp();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Everything you wrote is still here/);
+  });
+
+  it('confirms an account deletion', async () => {
+    await renderApp();
+    await openSettingsPage('Delete account');
+    await enterText('Type DELETE to confirm', 'DELETE');
+
+    await pressControl('Delete my account');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Your account was deleted/);
+  });
+
+  it('renders no view, which keeps the splash screen, until the session is restored', async () => {
+    const app = createTestApp();
+    jest.spyOn(app.secretStore, 'getSecret').mockReturnValue(new Promise(() => undefined));
+
+    await app.startApp();
+
+    expect(screen.toJSON()).toBeNull();
   });
 
   it('keeps the session when the app starts offline', async () => {

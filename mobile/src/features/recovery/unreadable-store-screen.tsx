@@ -1,10 +1,6 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useSession } from '../../state/session-context';
-import { useAnnouncement } from '../../state/use-announcement';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { ScrollScreen } from '../../ui/scroll-screen';
+import { RecoveryScreen } from './recovery-screen';
 
 const OUTDATED_APP_TEXT = {
   title: 'This app needs an update',
@@ -23,18 +19,6 @@ export function UnreadableStoreScreen({
   requiresAppUpdate: boolean;
 }): ReactElement {
   const { restoreSession } = useSession();
-  const { title, message } = requiresAppUpdate ? OUTDATED_APP_TEXT : UNREADABLE_STORE_TEXT;
-  useAnnouncement(title);
-  return (
-    <ScrollScreen>
-      <EmptyState sceneKey="lighthouseCoast" title={title} message={message}>
-        <Button
-          isCompact
-          icon={RefreshCw}
-          label="Try again"
-          onPress={() => void restoreSession()}
-        />
-      </EmptyState>
-    </ScrollScreen>
-  );
+  const text = requiresAppUpdate ? OUTDATED_APP_TEXT : UNREADABLE_STORE_TEXT;
+  return <RecoveryScreen {...text} onRetry={() => void restoreSession()} />;
 }

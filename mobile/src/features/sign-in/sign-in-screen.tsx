@@ -11,17 +11,28 @@ import { Button } from '../../ui/button';
 import { radius, sceneColors, spacing } from '../../ui/tokens';
 import { useLargeText } from '../../ui/use-large-text';
 
+// More growth would push the button off a small screen.
+const MAX_FONT_SCALE = 1.5;
+
 const FAILURE_MESSAGES: Partial<Record<SignInStatus, string>> = {
   offline: "Can't reach sign-in, try again",
   failed: 'Sign-in didn’t finish, try again',
 };
-const EXPIRED_MESSAGE = 'Please sign in again. Everything you wrote is still here.';
+const REASON_MESSAGES = {
+  sessionExpired: 'Please sign in again.\nEverything you wrote is still here.',
+  accountDeleted: 'Your account was deleted.\nYou’re welcome back any time.',
+};
 
-export function SignInScreen({ isSessionExpired }: { isSessionExpired: boolean }): ReactElement {
+interface SignInScreenProps {
+  /** Why the last session ended, unless the user signed out. */
+  reason: keyof typeof REASON_MESSAGES | null;
+}
+
+export function SignInScreen({ reason }: SignInScreenProps): ReactElement {
   const { SignInButton } = useDependencies().authProvider;
   const { signIn } = useSession();
   const signInStatus = useSignInStatus();
-  const message = FAILURE_MESSAGES[signInStatus] ?? (isSessionExpired ? EXPIRED_MESSAGE : null);
+  const message = FAILURE_MESSAGES[signInStatus] ?? (reason && REASON_MESSAGES[reason]);
   const isLargeText = useLargeText();
   useAnnouncement(message);
   const startSignIn = (): void => void signIn();
@@ -35,7 +46,13 @@ export function SignInScreen({ isSessionExpired }: { isSessionExpired: boolean }
           </AppText>
         ) : (
           <View style={styles.alert}>
-            <AppText role="alert" variant="label" color="sceneAccent" isCentered>
+            <AppText
+              role="alert"
+              variant="label"
+              color="sceneAccent"
+              isCentered
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {message}
             </AppText>
           </View>
@@ -48,7 +65,13 @@ export function SignInScreen({ isSessionExpired }: { isSessionExpired: boolean }
       )}
       <View style={styles.privacyNote}>
         {!isLargeText && <Lock size={14} color={sceneColors.textMuted} />}
-        <AppText variant="caption" color="sceneTextMuted" isCentered style={styles.privacyText}>
+        <AppText
+          variant="caption"
+          color="sceneTextMuted"
+          isCentered
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.privacyText}
+        >
           Your journal is private to your account
         </AppText>
       </View>
