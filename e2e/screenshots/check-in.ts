@@ -46,6 +46,9 @@ test('text and dictation', async ({ page, openApp, device, captureScreen }) => {
   await pressButton(page, 'Dictate');
   await captureScreen('microphone-denied');
 
+  await page.getByLabel('Journal entry').fill(TEXT.repeat(43));
+  await captureScreen('near-limit');
+
   await page.getByLabel('Journal entry').fill(TEXT.repeat(46));
   await pressButton(page, 'Save');
   await captureScreen('over-limit');

@@ -169,6 +169,14 @@ describe('privacy', () => {
   });
 });
 
+it('shows the settings tip after a refusal that Android reports as undetermined', async () => {
+  app.speechRecognizer.setPromptAnswer('undetermined');
+
+  await pressControl('Dictate');
+
+  expect(screen.getByRole('link', { name: TIP_LABEL })).toBeOnTheScreen();
+});
+
 describe('with permission denied', () => {
   beforeEach(async () => {
     app.speechRecognizer.setPromptAnswer('denied');

@@ -109,6 +109,16 @@ describe('an edit', () => {
     expect(screen.getByRole('button', { name: /^Continue your edit/ })).toBeOnTheScreen();
   });
 
+  it('shows the safety card when saved after resuming from Home', async () => {
+    await enterText('Journal entry', 'I want to end my life.');
+    await app.restartApp();
+    await pressControl(DRAFT_NOTICE_LABEL);
+
+    await pressControl('Save');
+
+    expect(screen.getByRole('heading', { name: 'You are not alone' })).toBeOnTheScreen();
+  });
+
   it('leaves no draft when its change is undone', async () => {
     await enterText('Journal entry', 'Original');
 

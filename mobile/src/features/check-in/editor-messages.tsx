@@ -12,7 +12,7 @@ const UNAVAILABLE_MESSAGE = 'Dictation isn’t available on this phone right now
 const DICTATION_FAILURE_MESSAGES: Record<RecognitionFailure, string> = {
   permissionDenied: UNAVAILABLE_MESSAGE,
   unavailable: UNAVAILABLE_MESSAGE,
-  interrupted: 'Dictation was interrupted. Tap the microphone to carry on.',
+  interrupted: 'Dictation was interrupted. Your words are still here.',
   transient: 'Dictation stopped. Tap the microphone to try again.',
 };
 

@@ -1,11 +1,11 @@
 import { MIN_MOOD } from '@faith-journal/domain/entries/mood';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Hills, HILLS_HEIGHT } from '../../ui/hills';
 import type { MoodPalette } from '../../ui/mood-palette';
+import { Sky } from '../../ui/sky';
 import { Stars } from '../../ui/stars';
 import { SCREEN_PADDING, spacing } from '../../ui/tokens';
 import { useBottomPadding } from '../../ui/use-bottom-padding';
@@ -18,14 +18,8 @@ const MIN_STARLESS_MOOD = 5;
 const SMALL_HILLS_HEIGHT = 60;
 const STARS = <Stars />;
 
-function renderSky({ skyColors: { top, middle, horizon } }: MoodPalette): ReactElement {
-  return (
-    <LinearGradient
-      colors={[top, middle, horizon]}
-      locations={[0, 0.52, 0.86]}
-      style={styles.fill}
-    />
-  );
+function renderSky(palette: MoodPalette): ReactElement {
+  return <Sky palette={palette} />;
 }
 
 function renderHills(palette: MoodPalette): ReactElement {

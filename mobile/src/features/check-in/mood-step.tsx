@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { StepTitle } from '../../components/step-title';
 import type { Draft, DraftEditor } from '../../state/use-drafts';
 import { useToday } from '../../state/use-local-time';
 import { AppText } from '../../ui/app-text';
@@ -15,7 +16,6 @@ import { TopBar } from '../../ui/top-bar';
 import { EntryDatePicker } from './entry-date-picker';
 import { MoodLandscape } from './mood-landscape';
 import { MoodSlider } from './mood-slider';
-import { StepTitle } from './step-title';
 import { STEPS } from './steps';
 
 const MAX_DARK_SKY_MOOD = 5;

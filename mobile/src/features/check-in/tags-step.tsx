@@ -8,6 +8,7 @@ import { MAX_TAG_COUNT } from '@faith-journal/domain/entries/entry';
 import { getMoodValence } from '@faith-journal/domain/entries/mood-valence';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { StepTitle } from '../../components/step-title';
 import { useDependencies } from '../../state/dependencies-context';
 import { useAnnouncement } from '../../state/use-announcement';
 import type { Draft, DraftEditor } from '../../state/use-drafts';
@@ -18,7 +19,6 @@ import { EntranceView } from '../../ui/entrance-view';
 import { MoodFace } from '../../ui/mood-face';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { spacing } from '../../ui/tokens';
-import { StepTitle } from './step-title';
 
 const GROUP_TITLES: Record<Valence, string> = {
   negative: 'Heavy',

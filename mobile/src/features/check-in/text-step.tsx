@@ -2,6 +2,7 @@ import { chooseWritingPrompt } from '@faith-journal/domain/entries/writing-promp
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StepTitle } from '../../components/step-title';
 import type { Draft } from '../../state/use-drafts';
 import { EntranceView } from '../../ui/entrance-view';
 import { ScrollScreen } from '../../ui/scroll-screen';
@@ -10,7 +11,6 @@ import { useLargeText } from '../../ui/use-large-text';
 import { useSmallWindow } from '../../ui/use-small-window';
 import { WritingInput } from '../../ui/writing-input';
 import { DraftSummary } from './draft-summary';
-import { StepTitle } from './step-title';
 import { TextToolbar } from './text-toolbar';
 import type { Dictation } from './use-dictation';
 import { WritingPrompt } from './writing-prompt';

@@ -1,14 +1,14 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useAccount } from '../../state/account-context';
 import { useDependencies } from '../../state/dependencies-context';
 import { getDevicePreferences, updateDevicePreferences } from '../../state/settings';
+import { useSystemSetting } from '../../state/use-system-setting';
 
 const SPEECH_PROVIDER_NAME = Platform.OS === 'android' ? 'Google' : 'Apple';
 
 interface DictationAccess {
   isPermissionDenied: boolean;
-  refreshPermission: () => void;
   /** Resolves the recognition options, or null when the user refuses. */
   requestAccess: () => Promise<{ isOnDevice: boolean } | null>;
 }
@@ -16,21 +16,12 @@ interface DictationAccess {
 /** The system permission, and the user's consent when audio may leave the device. */
 export function useDictationAccess(): DictationAccess {
   const account = useAccount();
-  const { appLifecycle, dialogs, speechRecognizer } = useDependencies();
-  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
-
-  const refreshPermission = useCallback(() => {
-    void speechRecognizer
-      .getPermission()
-      .then((permission) => setIsPermissionDenied(permission === 'denied'));
-  }, [speechRecognizer]);
-
-  useEffect(() => {
-    refreshPermission();
-    return appLifecycle.subscribeToState((state) => {
-      if (state === 'active') refreshPermission();
-    });
-  }, [appLifecycle, refreshPermission]);
+  const { accessibility, dialogs, speechRecognizer } = useDependencies();
+  const [permission] = useSystemSetting(() => speechRecognizer.getPermission());
+  // After a first refusal, Android still reports `undetermined`.
+  const [wasPromptRefused, setWasPromptRefused] = useState(false);
+  const isPermissionDenied =
+    permission === 'denied' || (permission === 'undetermined' && wasPromptRefused);
 
   async function confirmOffDeviceDictation(): Promise<boolean> {
     if (getDevicePreferences(account).isOffDeviceDictationAllowed) return true;
@@ -46,12 +37,14 @@ export function useDictationAccess(): DictationAccess {
   }
 
   async function requestAccess(): ReturnType<DictationAccess['requestAccess']> {
-    const permission = await speechRecognizer.requestPermission();
-    setIsPermissionDenied(permission === 'denied');
-    if (permission !== 'granted') return null;
+    if ((await speechRecognizer.requestPermission()) !== 'granted') {
+      setWasPromptRefused(true);
+      accessibility.announceMessage('Dictation is off');
+      return null;
+    }
     const isOnDevice = await speechRecognizer.isOnDeviceAssured();
     return isOnDevice || (await confirmOffDeviceDictation()) ? { isOnDevice } : null;
   }
 
-  return { isPermissionDenied, refreshPermission, requestAccess };
+  return { isPermissionDenied, requestAccess };
 }

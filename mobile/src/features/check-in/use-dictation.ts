@@ -20,7 +20,7 @@ export interface Dictation {
 /** Connects a text input to speech recognition. */
 export function useDictation(text: string, onChangeText: (text: string) => void): Dictation {
   const { appLifecycle, speechRecognizer } = useDependencies();
-  const { isPermissionDenied, refreshPermission, requestAccess } = useDictationAccess();
+  const { isPermissionDenied, requestAccess } = useDictationAccess();
   const [isListening, setIsListening] = useState(false);
   const [failure, setFailure] = useState<RecognitionFailure | null>(null);
   // Undefined except after a transcript: a controlled selection makes the caret jump when typing.
@@ -53,7 +53,6 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
         session.current = null;
         setIsListening(false);
         setFailure(endFailure);
-        if (endFailure === 'permissionDenied') refreshPermission();
       },
     });
   }

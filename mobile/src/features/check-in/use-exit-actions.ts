@@ -54,9 +54,12 @@ export function useExitActions(editor: DraftEditor, { stopDictation }: Dictation
       return reportFailure(STORAGE_ERROR);
     }
     haptics.playSuccess();
-    if (baseEntry) return closeScreen();
     hasExited.current = true;
-    navigation.replace('Recommendations', { entryId });
+    // Every save leads to a screen that shows the entry's safety card and verses.
+    const wasOpenedFromTab = navigation.getState().routes.at(-2)?.name === 'Tabs';
+    if (!baseEntry) navigation.replace('Recommendations', { entryId });
+    else if (wasOpenedFromTab) navigation.replace('EntryDetail', { entryId });
+    else navigation.pop();
   }
 
   async function closeEditor(): Promise<void> {

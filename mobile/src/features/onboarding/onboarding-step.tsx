@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAnnouncement } from '../../state/use-announcement';
-import { AppText } from '../../ui/app-text';
+import { StepTitle } from '../../components/step-title';
 import { BackButton } from '../../ui/back-button';
 import { EntranceView } from '../../ui/entrance-view';
 import { ScrollScreen } from '../../ui/scroll-screen';
@@ -26,7 +25,6 @@ export function OnboardingStep({
   footer,
   children,
 }: OnboardingStepProps): ReactElement {
-  useAnnouncement(title);
   const header = (
     <TopBar leading={onBack && <BackButton onPress={onBack} />}>
       <StepIndicator stepIndex={stepIndex} stepCount={STEP_COUNT} />
@@ -35,9 +33,7 @@ export function OnboardingStep({
   return (
     <ScrollScreen header={header} footer={footer}>
       <EntranceView style={styles.content}>
-        <AppText role="heading" variant="display">
-          {title}
-        </AppText>
+        <StepTitle title={title} />
         {children}
       </EntranceView>
     </ScrollScreen>

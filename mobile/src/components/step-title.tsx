@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
-import { useAnnouncement } from '../../state/use-announcement';
-import { AppText, MAX_FONT_SCALES } from '../../ui/app-text';
-import { useSmallWindow } from '../../ui/use-small-window';
+import { useAnnouncement } from '../state/use-announcement';
+import { AppText, MAX_FONT_SCALES } from '../ui/app-text';
+import { useSmallWindow } from '../ui/use-small-window';
 
 interface StepTitleProps {
   title: string;
   style?: StyleProp<TextStyle>;
 }
 
-/** Announces title, because a step change is not a navigation that screen readers report. */
+/** The heading of a step, announced to screen readers when the step opens. */
 export function StepTitle({ title, style }: StepTitleProps): ReactElement {
   const isSmallWindow = useSmallWindow();
   useAnnouncement(title);
