@@ -40,3 +40,8 @@ test('sample journal', async ({ page, openApp, device, captureScreen }) => {
   await page.getByLabel(/^Verse of the Day\./).waitFor();
   await captureScreen('sample-journal', { scrollTarget: page.getByText('Recent Journey') });
 });
+
+test('new phone', async ({ page, openApp, captureScreen }) => {
+  await openApp({ settings: { reminderEnabled: true } });
+  await captureScreen('reminder-notice', { scrollTarget: page.getByText('Your daily reminder') });
+});

@@ -5,22 +5,22 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useAccount } from '../state/account-context';
 import { useDependencies } from '../state/dependencies-context';
-import { reportPushDevice, updateSettings } from '../state/settings';
+import { updateSettings } from '../state/settings';
 import { useDevicePreferences, useSettings } from '../state/use-settings';
-import { useSystemSetting } from '../state/use-system-setting';
 import { LinkRow } from '../ui/link-row';
 import { ListGroup } from '../ui/list-group';
 import { ListRow } from '../ui/list-row';
 import { SwitchRow } from '../ui/switch-row';
+import { useNotificationPermission } from './use-notification-permission';
 
 const DENIED_MESSAGE = 'Notifications are off';
 
 export function ReminderSettings(): ReactElement {
   const account = useAccount();
-  const { accessibility, externalLinks, notificationScheduler, pickers } = useDependencies();
+  const { accessibility, externalLinks, pickers } = useDependencies();
   const { reminderEnabled, reminderTime } = useSettings();
   const { pushDevice } = useDevicePreferences();
-  const [permission, setPermission] = useSystemSetting(() => notificationScheduler.getPermission());
+  const { permission, requestPermission } = useNotificationPermission();
   const isAwaitingPermission = useRef(false);
   const isDenied = permission === 'denied';
   // pushDevice holds the last known permission, so the switch is right on the first frame.
@@ -33,10 +33,7 @@ export function ReminderSettings(): ReactElement {
   }, [account, permission]);
 
   async function enableReminder(): Promise<void> {
-    const status = await notificationScheduler.requestPermission();
-    setPermission(status);
-    reportPushDevice(account, status === 'granted');
-    if (status === 'granted') updateSettings(account, { reminderEnabled: true });
+    if (await requestPermission()) updateSettings(account, { reminderEnabled: true });
     else accessibility.announceMessage(DENIED_MESSAGE);
   }
 

@@ -10,6 +10,7 @@ const DevicePreferencesSchema = v.object({
   /** Null follows the device's region. */
   helplineRegionCode: v.nullable(v.string()),
   isOffDeviceDictationAllowed: v.boolean(),
+  isReminderNoticeDismissed: v.boolean(),
   /** The chapter that was last picked or paged to in the reader. */
   lastReadChapter: v.nullable(v.object({ book: v.string(), chapter: v.number() })),
   /** The upcoming and delivered reminders of the last plan. */
@@ -27,6 +28,7 @@ export const DEFAULT_DEVICE_PREFERENCES: DevicePreferences = {
   isAppLockEnabled: false,
   helplineRegionCode: null,
   isOffDeviceDictationAllowed: false,
+  isReminderNoticeDismissed: false,
   lastReadChapter: null,
   plannedReminders: [],
   pushDevice: null,

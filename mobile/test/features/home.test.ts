@@ -59,6 +59,14 @@ describe('Recent Journey', () => {
     expect(texts).toEqual(['Day 7', 'Day 6', 'Day 5']);
   });
 
+  it('opens the Journal tab from "See all"', async () => {
+    await renderApp({ entries: buildDailyEntries([8]) });
+
+    await pressControl('See all');
+
+    expect(screen.getByRole('tab', { name: 'Journal' })).toBeSelected();
+  });
+
   it('does not claim an empty journal before the first download', async () => {
     const app = createTestApp({ entries: buildDailyEntries([8]) });
     app.network.setOffline(true);

@@ -71,6 +71,28 @@ describe('settings', () => {
   });
 });
 
+describe('Home on a new phone', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderApp({ user: { reminderEnabled: true } });
+  });
+
+  it('schedules reminders once the user allows them', async () => {
+    await pressControl('Remind me');
+
+    expect(await app.notificationScheduler.listReminders()).toHaveLength(60);
+  });
+
+  it('does not ask again after Skip', async () => {
+    await pressControl('Skip');
+
+    await app.restartApp();
+
+    expect(screen.queryByRole('button', { name: 'Remind me' })).toBeNull();
+  });
+});
+
 describe('pressed reminder', () => {
   it.each([
     ['2027-01-08', '2027-01-08'],

@@ -15,6 +15,7 @@ import { MoodFace } from '../../ui/mood-face';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { useLargeText } from '../../ui/use-large-text';
+import { useSmallWindow } from '../../ui/use-small-window';
 
 const PREVIEW_MOODS = [2, 4, 6, 8, 10];
 
@@ -38,10 +39,11 @@ function CheckInPrompt({ onCheckIn }: { onCheckIn: () => void }): ReactElement {
 function TodaysMood({ mood, onCheckIn }: { mood: number; onCheckIn: () => void }): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useLargeText();
+  const faceSize = useSmallWindow() ? 40 : 52;
   const streakDayCount = calculateStreak(useEntryIndex().entryDates, useToday());
   return (
     <Card style={isLargeText ? styles.column : styles.row}>
-      <MoodFace mood={mood} size={52} />
+      <MoodFace mood={mood} size={faceSize} />
       <View style={!isLargeText && styles.rowText}>
         <AppText variant="label">Today: {getMoodLabel(mood)}</AppText>
         <View style={styles.streak}>

@@ -1,0 +1,32 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactElement } from 'react';
+import { useNotificationPermission } from '../../components/use-notification-permission';
+import { useAccount } from '../../state/account-context';
+import { updateDevicePreferences } from '../../state/settings';
+import { useDevicePreferences, useSettings } from '../../state/use-settings';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+
+/** Requests the permission on a new phone, which receives reminderEnabled but skips Onboarding. */
+export function ReminderNotice(): ReactElement | null {
+  const account = useAccount();
+  const { reminderEnabled } = useSettings();
+  const { isReminderNoticeDismissed } = useDevicePreferences();
+  const { permission, requestPermission } = useNotificationPermission();
+
+  function dismissNotice(): void {
+    updateDevicePreferences(account, { isReminderNoticeDismissed: true });
+  }
+
+  if (!reminderEnabled || permission !== 'undetermined' || isReminderNoticeDismissed) return null;
+  return (
+    <Notice icon={BellOff} message="Your daily reminder isn’t on for this phone yet.">
+      <Button
+        isCompact
+        label="Remind me"
+        onPress={() => void requestPermission().then(dismissNotice)}
+      />
+      <Button isCompact variant="plain" label="Skip" onPress={dismissNotice} />
+    </Notice>
+  );
+}
