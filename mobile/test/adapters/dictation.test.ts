@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { flushPromises } from './flush-promises';
 import { ExpoSpeechRecognitionModule as nativeModule } from './native-mocks/expo-speech-recognition';
 import {
@@ -11,6 +12,7 @@ import {
   startDictation,
 } from './start-dictation';
 
+jest.mock('expo-keep-awake');
 jest.mock('expo-speech-recognition', () =>
   jest.requireActual('./native-mocks/expo-speech-recognition'),
 );
@@ -41,6 +43,20 @@ it.each([
   await startDictation(deviceTag);
 
   expect(nativeModule.start.mock.lastCall[0].lang).toBe(expectedTag);
+});
+
+it('keeps the screen on while listening', async () => {
+  await startDictation();
+
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('dictation');
+});
+
+it('restores the screen timeout when it ends', async () => {
+  const { abort } = await startDictation();
+
+  abort();
+
+  expect(deactivateKeepAwake).toHaveBeenCalledWith('dictation');
 });
 
 it('ignores alternative transcriptions', async () => {

@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import {
   ExpoSpeechRecognitionModule as NativeRecognizer,
   type ExpoSpeechRecognitionOptions,
@@ -10,6 +11,7 @@ import { startRecognition } from './recognition';
 import { resolveRecognitionLanguage } from './recognition-language';
 
 const ANDROID_13_API_LEVEL = 33;
+const KEEP_AWAKE_TAG = 'dictation';
 
 async function buildOptions(
   deviceTag: string,
@@ -37,7 +39,16 @@ export function createSpeechRecognizer(deviceLocale: DeviceLocale): SpeechRecogn
       const language = await resolveRecognitionLanguage(getDeviceTag());
       return language.isOnDeviceAssured;
     },
-    startRecognition: ({ isOnDevice }, listener) =>
-      startRecognition(buildOptions(getDeviceTag(), isOnDevice), listener),
+    startRecognition({ isOnDevice }, listener) {
+      // Speech does not reset the screen timeout, and a locked screen ends the dictation.
+      void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+      return startRecognition(buildOptions(getDeviceTag(), isOnDevice), {
+        ...listener,
+        onEnd(failure) {
+          void deactivateKeepAwake(KEEP_AWAKE_TAG);
+          listener.onEnd(failure);
+        },
+      });
+    },
   };
 }
