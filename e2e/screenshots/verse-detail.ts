@@ -22,6 +22,8 @@ test('panels', async ({ page, openApp, device, captureScreen }) => {
   await restoreRequests();
   await page.getByText('A story written by AI').waitFor();
   await captureScreen('story');
+  await page.mouse.wheel(0, 50);
+  await captureScreen('scene-fade');
   await captureScreen('story-end', { scrollTarget: page.getByLabel('Report this story') });
 
   await pressTab(page, 'Study');

@@ -39,7 +39,7 @@ export function VerseDetailScreen({
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={openSheet !== null} style={styles.fill}>
+      <View aria-hidden={openSheet !== null} collapsable={false} style={styles.fill}>
         <SceneScreen
           settingIndex={settingIndex}
           onBack={() => navigation.goBack()}
