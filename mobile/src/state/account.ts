@@ -9,6 +9,7 @@ import { createSyncState, type SyncContext } from '../sync/sync-context';
 import { createSyncEngine, type SyncEngine } from '../sync/sync-engine';
 import { readDeviceState, subscribeToDeviceState, type DeviceState } from './device-state';
 import { evictLicensedTexts } from './licensed-texts';
+import { runOptionalWrite } from './run-optional-write';
 import { getSettings, updateSettings } from './settings';
 
 export type AccountPorts = Pick<
@@ -107,7 +108,9 @@ export function openAccount(ports: AccountPorts, options: AccountOptions): Accou
 
   function syncWithTimeZone(): void {
     const { timeZone } = store.getState().localeSettings;
-    if (timeZone !== getSettings(account).timezone) updateSettings(account, { timezone: timeZone });
+    if (timeZone !== getSettings(account).timezone) {
+      runOptionalWrite(() => updateSettings(account, { timezone: timeZone }));
+    }
     void syncEngine.requestSync();
   }
 

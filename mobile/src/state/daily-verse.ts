@@ -5,6 +5,7 @@ import { getWeekStartDate } from '@faith-journal/domain/verses/summarize-week';
 import type { VerseRef } from '@faith-journal/domain/bible/verse-ref';
 import type { Account } from './account';
 import { listEntriesInRange } from './entry-queries';
+import { runOptionalWrite } from './run-optional-write';
 import { sendJobRequest, type RequestResult } from './send-request';
 
 /** Returns the server's verse, else the stored fallback, else null. */
@@ -24,8 +25,9 @@ export function ensureDailyVerse(account: Account, localDate: LocalDate): Promis
 }
 
 /** Stores the matcher's choice, so that a later check-in or a restart does not change it. */
-export function ensureFallbackDailyVerse(account: Account, localDate: LocalDate): void {
-  if (getDailyRef(account, localDate)) return;
+export function ensureFallbackDailyVerse(account: Account, localDate: LocalDate): VerseRef {
+  const storedRef = getDailyRef(account, localDate);
+  if (storedRef) return storedRef;
   const { entries, fallbackDailyVerse } = account.storage;
   const weekEntries = listEntriesInRange(
     entries.getIndex(),
@@ -36,6 +38,7 @@ export function ensureFallbackDailyVerse(account: Account, localDate: LocalDate)
     getDailyRef(account, addDays(localDate, -1 - dayIndex)),
   ).filter((ref) => ref !== null);
   const ref = chooseWeekPassage(weekEntries, localDate, recentRefs);
-  fallbackDailyVerse.setValue({ localDate, ref });
+  runOptionalWrite(() => fallbackDailyVerse.setValue({ localDate, ref }));
   account.notifyChange();
+  return ref;
 }

@@ -18,20 +18,20 @@ export function getCachedText({ storage, ports }: Account, key: TextKey): Licens
 /** Applies the licence's age and size limits to the cache. */
 export function evictLicensedTexts({ storage, ports }: Account): void {
   const { licensedTexts } = storage;
-  for (const text of selectTextsToEvict(
-    licensedTexts.listRecords(),
-    ports.clock.getCurrentTime(),
-  )) {
+  const now = ports.clock.getCurrentTime();
+  for (const text of selectTextsToEvict(licensedTexts.listRecords(), now)) {
     licensedTexts.removeRecord(formatTextKey(text));
   }
 }
 
-/** The result's data is null when the server cannot supply the text. */
-export function fetchLicensedText(
+/** Reads the cache, else the server. The result's data is null when neither has the text. */
+export function loadLicensedText(
   account: Account,
   key: TextKey,
 ): Promise<RequestResult<LicensedText | null>> {
   return sendRequest(account, async () => {
+    const cachedText = getCachedText(account, key);
+    if (cachedText) return cachedText;
     const text = await account.api.verses.getText.query(key);
     if (text) {
       account.storage.licensedTexts.setRecord(formatTextKey(text), text);

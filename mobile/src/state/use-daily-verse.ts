@@ -1,9 +1,10 @@
 import type { VerseRef } from '@faith-journal/domain/bible/verse-ref';
+import type { LocalDate } from '@faith-journal/domain/calendar/local-date';
 import { calculateSettingIndex } from '@faith-journal/domain/verses/story-settings';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useAccount, useAccountSelector } from './account-context';
 import { ensureDailyVerse, ensureFallbackDailyVerse, getDailyRef } from './daily-verse';
-import { useAccountCreationDate, useToday } from './use-local-time';
+import { useLocalDate, useToday } from './use-local-time';
 import { useRequest } from './use-request';
 import { useResultPolling } from './use-result-polling';
 import { useSyncFailure } from './use-sync-status';
@@ -23,10 +24,13 @@ export interface TodaysVerse {
 export function useDailyVerse(): TodaysVerse {
   const account = useAccount();
   const today = useToday();
-  const creationDate = useAccountCreationDate();
+  const creationDate = useLocalDate(account.initialUser.createdAt);
   const syncFailure = useSyncFailure();
   const row = useAccountSelector(({ storage }) => storage.dailyVerses.getRecord(today));
-  const ref = useAccountSelector(() => getDailyRef(account, today));
+  const storedRef = useAccountSelector(() => getDailyRef(account, today));
+  // Used only when the fallback could not be stored.
+  const [fallback, setFallback] = useState<{ localDate: LocalDate; ref: VerseRef }>();
+  const ref = storedRef ?? (fallback?.localDate === today ? fallback.ref : null);
   const state = row?.state;
 
   const request = useCallback(() => ensureDailyVerse(account, today), [account, today]);
@@ -37,7 +41,10 @@ export function useDailyVerse(): TodaysVerse {
   useEffect(() => {
     if (ref || (state === 'pending' && !hasFailed)) return;
     const delayMs = hasFailed ? 0 : FALLBACK_DELAY_MS;
-    const timer = setTimeout(() => ensureFallbackDailyVerse(account, today), delayMs);
+    const timer = setTimeout(
+      () => setFallback({ localDate: today, ref: ensureFallbackDailyVerse(account, today) }),
+      delayMs,
+    );
     return () => clearTimeout(timer);
   }, [account, today, ref, state, hasFailed]);
 

@@ -1,7 +1,8 @@
 import type { LocalDate, LocalTime } from '@faith-journal/domain/calendar/local-date';
 import { getLocalDateTime } from '@faith-journal/domain/calendar/time-zone';
+import { useMemo } from 'react';
 import type { LocaleSettings } from '../ports/device-locale';
-import { useAccount, useAccountSelector } from './account-context';
+import { useAccountSelector } from './account-context';
 
 export function useLocaleSettings(): LocaleSettings {
   return useAccountSelector((_, state) => state.localeSettings);
@@ -16,7 +17,11 @@ export function useLocalTime(): LocalTime {
   return useAccountSelector((_, state) => state.localDateTime.localTime);
 }
 
-export function useAccountCreationDate(): LocalDate {
-  const { createdAt } = useAccount().initialUser;
-  return getLocalDateTime(new Date(createdAt), useLocaleSettings().timeZone).localDate;
+/** Returns the date of an ISO timestamp in the device's time zone. */
+export function useLocalDate(timestamp: string): LocalDate {
+  const timeZone = useAccountSelector((_, state) => state.localeSettings.timeZone);
+  return useMemo(
+    () => getLocalDateTime(new Date(timestamp), timeZone).localDate,
+    [timestamp, timeZone],
+  );
 }

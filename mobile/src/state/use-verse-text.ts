@@ -7,7 +7,7 @@ import {
 import type { VerseRef } from '@faith-journal/domain/bible/verse-ref';
 import { useCallback, useMemo } from 'react';
 import { useAccount, useAccountSelector } from './account-context';
-import { fetchLicensedText, getCachedText, refreshLicensedTranslations } from './licensed-texts';
+import { getCachedText, loadLicensedText, refreshLicensedTranslations } from './licensed-texts';
 import { getSettings } from './settings';
 import { useRequest } from './use-request';
 import { useStablePassage } from './use-stable-passage';
@@ -36,10 +36,10 @@ export function useVerseText(ref: VerseRef, requestedTranslation?: Translation):
     [passage, translation],
   );
   const cachedText = useAccountSelector(() => key && getCachedText(account, key));
-  const request = useMemo(() => key && (() => fetchLicensedText(account, key)), [account, key]);
-  const result = useRequest(cachedText ? null : request);
+  const request = useMemo(() => key && (() => loadLicensedText(account, key)), [account, key]);
+  const result = useRequest(request);
 
-  // The cache's limits can exclude a text that was just fetched.
+  // result outlives an eviction. Refetching instead would let two visible texts evict each other.
   const licensedText = cachedText ?? result?.data;
   const text = isBundledTranslation(translation)
     ? getPassageText(passage, translation)

@@ -67,6 +67,18 @@ describe('navigation', () => {
     expect(screen.getByRole('heading', { name: 'Matthew 1' })).toBeOnTheScreen();
   });
 
+  it('pages when storage is full', async () => {
+    const app = createTestApp();
+    await openReader('JON 2:2', app);
+    app.accountStores.getStore('test-user').setWriteLimit(0);
+    const warn = jest.mocked(console.warn).mockImplementationOnce(() => undefined);
+
+    await pressControl('Next chapter');
+    warn.mockClear();
+
+    expect(screen.getByRole('heading', { name: 'Jonah 3' })).toBeOnTheScreen();
+  });
+
   it('disables "Next chapter" on the last chapter', async () => {
     await openReader('REV 22:21');
 

@@ -95,6 +95,16 @@ describe('signed in', () => {
     expect(getSessionState().status).toBe('signedIn');
   });
 
+  it('restores the session in a new time zone when storage is full', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    ports.deviceLocale.updateLocaleSettings({ timeZone: 'Europe/London' });
+    ports.accountStores.getStore(userId).setWriteLimit(0);
+
+    await session.restoreSession();
+
+    expect(getSessionState().status).toBe('signedIn');
+  });
+
   it('requires an app update for a store with a newer format', async () => {
     ports.accountStores.getStore(userId).setString('formatVersion', '2');
 

@@ -2,7 +2,7 @@ import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
 import { DAY_MS } from '@faith-journal/domain/calendar/local-date';
 import { act } from '@testing-library/react-native';
 import { answerAiConsent } from '../../src/state/entry-actions';
-import { fetchLicensedText } from '../../src/state/licensed-texts';
+import { loadLicensedText } from '../../src/state/licensed-texts';
 import { useDailyVerse } from '../../src/state/use-daily-verse';
 import { useGeneratedText } from '../../src/state/use-generated-text';
 import { useAvailableTranslations, useVerseText } from '../../src/state/use-verse-text';
@@ -41,6 +41,13 @@ describe('useDailyVerse', () => {
     await settleRequests();
 
     expect(result.current).toMatchObject({ ref: MODEL_DAILY_REF, isFallback: false });
+  });
+
+  it('returns an offline verse when storage is full', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    device.keyValueStore.setWriteLimit(0);
+
+    expect((await renderOffline()).current.isFallback).toBe(true);
   });
 
   it('requests a new verse at midnight', async () => {
@@ -143,13 +150,25 @@ describe('useVerseText', () => {
     [13, 'ESV'],
     [14, 'KJV'],
   ])('offline, %i days after caching, returns %s', async (dayCount, translation) => {
-    await fetchLicensedText(device.account, { ref: REF, translation: 'ESV' });
+    await loadLicensedText(device.account, { ref: REF, translation: 'ESV' });
     device.network.setOffline(true);
     device.clock.advanceTime(dayCount * DAY_MS);
 
     const result = await renderAccountHook(device.account, useEsvText);
 
     expect(result.current.translation).toBe(translation);
+  });
+
+  it('requests each passage once when together they exceed the cache limit', async () => {
+    const [firstRef, secondRef] = ['3JN 1:1-4', '3JN 1:5-8'].map(parseRefKey);
+    await loadLicensedText(device.account, { ref: firstRef, translation: 'ESV' });
+    device.clock.advanceTime(1);
+
+    await renderAccountHook(device.account, function useBothTexts() {
+      return [useVerseText(firstRef, 'ESV'), useVerseText(secondRef, 'ESV')];
+    });
+
+    expect(device.server.listInputs('verses.getText')).toHaveLength(2);
   });
 });
 

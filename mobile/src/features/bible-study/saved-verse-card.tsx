@@ -1,12 +1,12 @@
 import { formatShortDate } from '@faith-journal/domain/calendar/format-date';
-import { getLocalDateTime } from '@faith-journal/domain/calendar/time-zone';
+import { describeRejection } from '@faith-journal/domain/text/describe-rejection';
 import type { SavedVerse } from '@faith-journal/domain/verses/saved-verse';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnsaveVerse } from '../../components/use-unsave-verse';
 import { VerseCard } from '../../components/verse-card';
-import { useLocaleSettings, useToday } from '../../state/use-local-time';
+import { useLocalDate, useToday } from '../../state/use-local-time';
 import { useSavedVerseRejectionReason } from '../../state/use-saved-verses';
 import { Notice } from '../../ui/notice';
 import { spacing } from '../../ui/tokens';
@@ -19,10 +19,9 @@ const UNSAVE_ACTION = { name: 'unsave', label: 'Unsave' };
 export function SavedVerseCard({ savedVerse }: { savedVerse: SavedVerse }): ReactElement {
   const { ref: verseRef, savedAt } = savedVerse;
   const today = useToday();
-  const { timeZone } = useLocaleSettings();
   const rejectionReason = useSavedVerseRejectionReason(verseRef);
   const unsaveVerse = useUnsaveVerse();
-  const savedDate = getLocalDateTime(new Date(savedAt), timeZone).localDate;
+  const savedDate = useLocalDate(savedAt);
   return (
     <SwipeToUnsave onUnsave={() => unsaveVerse(savedVerse)}>
       <VerseCard
@@ -38,7 +37,7 @@ export function SavedVerseCard({ savedVerse }: { savedVerse: SavedVerse }): Reac
             <Notice
               icon={CloudAlert}
               title="Saved only on this phone"
-              message={`Your account couldn’t accept this. Change the note to try again.\nDetails: ${rejectionReason}`}
+              message={`${describeRejection(rejectionReason, 'verse')} Edit the note to try again.`}
             />
           )}
           <NotePreview savedVerse={savedVerse} />

@@ -2,6 +2,7 @@ import { formatChapter, type ChapterRef } from '@faith-journal/domain/bible/vers
 import { useAppNavigation } from '../../components/use-app-navigation';
 import { useAccount } from '../../state/account-context';
 import { useDependencies } from '../../state/dependencies-context';
+import { runOptionalWrite } from '../../state/run-optional-write';
 import { updateDevicePreferences } from '../../state/settings';
 
 /**
@@ -20,6 +21,6 @@ export function useOpenChapter(): (chapterRef: ChapterRef) => void {
       { merge: true },
     );
     accessibility.announceMessage(formatChapter(chapterRef));
-    updateDevicePreferences(account, { lastReadChapter: chapterRef });
+    runOptionalWrite(() => updateDevicePreferences(account, { lastReadChapter: chapterRef }));
   };
 }

@@ -28,7 +28,7 @@ function EntryHeading({ entry }: { entry: Entry }): ReactElement {
           {date}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {time} · Mood&nbsp;{entry.mood}&nbsp;of&nbsp;{MAX_MOOD}
+          {[time, `Mood ${entry.mood} of ${MAX_MOOD}`].join(isLargeText ? '\n' : ' · ')}
         </AppText>
       </View>
     </View>

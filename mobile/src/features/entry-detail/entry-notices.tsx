@@ -1,4 +1,5 @@
 import type { Entry } from '@faith-journal/domain/entries/entry';
+import { describeRejection } from '@faith-journal/domain/text/describe-rejection';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Copy from 'lucide-react-native/icons/copy';
@@ -9,12 +10,6 @@ import { useEntry, useEntryStatus } from '../../state/use-entries';
 import { useSyncFailure } from '../../state/use-sync-status';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-
-/** reason starts with a field path, as in "entry.text must be a string". */
-function describeRejection(reason: string): string {
-  const cause = reason.replace(/^entry\./, 'its ');
-  return `Your account couldn’t accept this entry (${cause}). Change it and save to try again.`;
-}
 
 function ConflictNotice({ entry }: { entry: Entry }): ReactElement {
   const navigation = useAppNavigation();
@@ -59,7 +54,7 @@ export function EntryNotices({ entry }: { entry: Entry }): ReactElement {
         <Notice
           icon={CloudAlert}
           title="Saved only on this phone"
-          message={describeRejection(rejectionReason)}
+          message={`${describeRejection(rejectionReason, 'entry')} Every word is still here.`}
         >
           <Button isCompact variant="surface" label="Edit and try again" onPress={openEditor} />
         </Notice>

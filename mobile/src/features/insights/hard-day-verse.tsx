@@ -1,6 +1,5 @@
 import { formatRef } from '@faith-journal/domain/bible/verse-ref';
 import { formatMediumDate } from '@faith-journal/domain/calendar/format-date';
-import { getLocalDateTime } from '@faith-journal/domain/calendar/time-zone';
 import { chooseHardDayVerse } from '@faith-journal/domain/insights/choose-hard-day-verse';
 import type { SavedVerse } from '@faith-journal/domain/verses/saved-verse';
 import { useMemo, type ReactElement } from 'react';
@@ -9,7 +8,7 @@ import { ScriptureText } from '../../components/scripture-text';
 import { TranslationLabel } from '../../components/translation-label';
 import { useAppNavigation } from '../../components/use-app-navigation';
 import { useAllEntries } from '../../state/use-all-entries';
-import { useLocaleSettings, useToday } from '../../state/use-local-time';
+import { useLocalDate, useToday } from '../../state/use-local-time';
 import { useSavedVerses } from '../../state/use-saved-verses';
 import { useVerseText } from '../../state/use-verse-text';
 import { AppPressable } from '../../ui/app-pressable';
@@ -22,7 +21,7 @@ function HardDayCard({ savedVerse }: { savedVerse: SavedVerse }): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
   const verseText = useVerseText(verseRef);
-  const savedDate = getLocalDateTime(new Date(savedAt), useLocaleSettings().timeZone).localDate;
+  const savedDate = useLocalDate(savedAt);
   const reference = formatRef(verseRef);
   return (
     <Card tone="accent" style={styles.card}>
