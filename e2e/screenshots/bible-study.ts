@@ -39,6 +39,7 @@ test('list', async ({ page, openApp, captureScreen }) => {
   await releaseCard();
   await page.getByRole('button', { name: 'Undo' }).waitFor();
   await captureScreen('undo');
+  await pressButton(page, 'Undo');
 
   await page.route(/saved\.toggle/, (route) => route.fulfill({ json: { error: REJECTION } }));
   await page.getByRole('button', { name: 'Edit your note on 1 Peter 5:7' }).click();
@@ -58,6 +59,8 @@ test('joined note', async ({ page, openApp, captureScreen }) => {
   await captureScreen('joined-note');
 
   await page.getByRole('textbox', { name: 'Your note' }).fill(NOTE.repeat(16));
+  await captureScreen('note-too-long');
+
   await pressButton(page, 'Back');
   await captureScreen('note-draft');
 });

@@ -7,6 +7,7 @@ import { openBibleStudy } from '../app/verse-steps';
 
 const NOTE = 'Read this in the waiting room.';
 const OVERLONG_NOTE = 'a'.repeat(1001);
+const JOINED_NOTE = joinNotes('a'.repeat(700), 'b'.repeat(700));
 
 function listReferences() {
   return screen
@@ -127,7 +128,7 @@ describe('note', () => {
 
     await pressControl('Save');
 
-    expect(screen.getByText('Saved only on this phone')).toBeOnTheScreen();
+    expect(screen.getByText(/couldn’t accept this verse’s note/)).toBeOnTheScreen();
   });
 
   it('is resumed after the app is killed', async () => {
@@ -183,9 +184,15 @@ describe('note', () => {
   });
 
   it('is explained when a join exceeds the limit', async () => {
-    await openNoteEditor(joinNotes('a'.repeat(700), 'b'.repeat(700)));
+    await openNoteEditor(JOINED_NOTE);
 
     expect(screen.getByText('Two versions, both kept')).toBeOnTheScreen();
+  });
+
+  it('shows no length error for an unchanged join', async () => {
+    await openNoteEditor(JOINED_NOTE);
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('stays on screen when storage fails', async () => {

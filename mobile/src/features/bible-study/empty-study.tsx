@@ -5,8 +5,12 @@ import { useAppNavigation } from '../../components/use-app-navigation';
 import { useDailyVerse } from '../../state/use-daily-verse';
 import { useSyncStatus } from '../../state/use-sync-status';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
+import { Skeleton } from '../../ui/skeleton';
 import { SCREEN_PADDING, spacing } from '../../ui/tokens';
+
+const SKELETON_CARD_COUNT = 3;
 
 /** Until the first download ends, the account may have saved verses that this phone lacks. */
 export function EmptyStudy(): ReactElement {
@@ -16,7 +20,13 @@ export function EmptyStudy(): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <DownloadProgress />
-      {!isDownloading && (
+      {isDownloading ? (
+        Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+          <Card key={index}>
+            <Skeleton lineWidths={['36%', '100%', '72%']} />
+          </Card>
+        ))
+      ) : (
         <EmptyState
           sceneKey="forestCabin"
           title="Save verses to build your study."
@@ -36,5 +46,10 @@ export function EmptyStudy(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.sm },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: spacing.sm,
+  },
 });

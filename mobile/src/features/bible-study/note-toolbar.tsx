@@ -4,25 +4,30 @@ import { MAX_NOTE_LENGTH } from '@faith-journal/domain/verses/saved-verse';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../state/use-announcement';
-import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { spacing } from '../../ui/tokens';
+import { ToolbarText } from '../../ui/toolbar-text';
 
-/** The toolbar does not scroll, so its growth would take the editor's space. */
-const MAX_FONT_SCALE = 1.3;
 const STORAGE_ERROR =
   'This note couldn’t be stored. Free some space on your phone, then save again.';
 
 interface NoteToolbarProps {
   text: string;
+  /** The length limit does not apply to an unchanged note, which a conflict may have joined. */
+  isChanged: boolean;
   hasWriteFailed: boolean;
   onSave: () => void;
 }
 
-export function NoteToolbar({ text, hasWriteFailed, onSave }: NoteToolbarProps): ReactElement {
+export function NoteToolbar({
+  text,
+  isChanged,
+  hasWriteFailed,
+  onSave,
+}: NoteToolbarProps): ReactElement {
   const characterCount = countCharacters(text);
   const excessCount = characterCount - MAX_NOTE_LENGTH;
-  const isTooLong = excessCount > 0;
+  const isTooLong = isChanged && excessCount > 0;
   const lengthError = `To save changes, shorten this by ${formatCount(excessCount, 'character')}. Every word is kept until then.`;
   // The announcement omits the count, which would repeat it on every keystroke.
   useAnnouncement(isTooLong ? 'This note is over the length limit' : null);
@@ -30,24 +35,14 @@ export function NoteToolbar({ text, hasWriteFailed, onSave }: NoteToolbarProps):
   return (
     <>
       {(hasWriteFailed || isTooLong) && (
-        <AppText
-          role="alert"
-          variant="caption"
-          color="danger"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <ToolbarText role="alert" color="danger">
           {hasWriteFailed ? STORAGE_ERROR : lengthError}
-        </AppText>
+        </ToolbarText>
       )}
       <View style={styles.row}>
-        <AppText
-          variant="caption"
-          color={isTooLong ? 'danger' : 'textMuted'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.counter}
-        >
+        <ToolbarText color={isTooLong ? 'danger' : 'textMuted'} style={styles.counter}>
           {formatInteger(characterCount)} of {formatInteger(MAX_NOTE_LENGTH)} characters
-        </AppText>
+        </ToolbarText>
         <Button label="Save" isDisabled={isTooLong} onPress={onSave} style={styles.button} />
       </View>
     </>

@@ -5,8 +5,9 @@ import {
   sortSavedVerses,
   type SavedVerseOrder,
 } from '@faith-journal/domain/verses/sort-saved-verses';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SyncChip } from '../../components/sync-chip';
 import { AppText } from '../../ui/app-text';
@@ -28,6 +29,8 @@ export function SavedVerseList({ savedVerses }: { savedVerses: SavedVerse[] }): 
   const [order, setOrder] = useState<SavedVerseOrder>('date');
   const sortedVerses = useMemo(() => sortSavedVerses(savedVerses, order), [savedVerses, order]);
   const isLargeText = useLargeText();
+  const listRef = useRef<FlashListRef<SavedVerse>>(null);
+  useScrollToTop(listRef);
   const orderOptions: { value: SavedVerseOrder; label: string }[] = [
     { value: 'date', label: isLargeText ? 'Date' : 'By date' },
     { value: 'book', label: isLargeText ? 'Book' : 'By book' },
@@ -53,6 +56,7 @@ export function SavedVerseList({ savedVerses }: { savedVerses: SavedVerse[] }): 
       <FlashList
         // Recycled rows keep their view order, which screen readers follow, so a new order remounts.
         key={order}
+        ref={listRef}
         data={sortedVerses}
         keyExtractor={(savedVerse) => formatRefKey(savedVerse.ref)}
         renderItem={renderSavedVerse}
@@ -65,7 +69,11 @@ export function SavedVerseList({ savedVerses }: { savedVerses: SavedVerse[] }): 
 }
 
 const styles = StyleSheet.create({
-  orderControl: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.sm },
+  orderControl: {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,6 +11,7 @@ import { Notice } from '../../ui/notice';
 import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { spacing } from '../../ui/tokens';
+import { ToolbarText } from '../../ui/toolbar-text';
 import { useLargeText } from '../../ui/use-large-text';
 import { useSmallWindow } from '../../ui/use-small-window';
 import { WritingInput } from '../../ui/writing-input';
@@ -32,22 +33,34 @@ export function VerseNoteScreen({
   const verseText = useVerseText(verseRef);
   const { text, hasWriteFailed, changeText } = useNoteEditor(savedVerse);
   const fitsWithKeyboard =
-    !isLargeText && !isSmallWindow && verseText.text.length <= MAX_PASSAGE_LENGTH_WITH_KEYBOARD;
+    !isSmallWindow && verseText.text.length <= MAX_PASSAGE_LENGTH_WITH_KEYBOARD;
+  const isPassageShown = !isLargeText && (!isKeyboardVisible || fitsWithKeyboard);
   const closeScreen = (): void => navigation.goBack();
   return (
     <ScrollScreen
       header={<ScreenHeader title="Your note" onBack={closeScreen} />}
-      footer={<NoteToolbar text={text} hasWriteFailed={hasWriteFailed} onSave={closeScreen} />}
+      footer={
+        <NoteToolbar
+          text={text}
+          isChanged={text !== (savedVerse.note ?? '')}
+          hasWriteFailed={hasWriteFailed}
+          onSave={closeScreen}
+        />
+      }
       contentStyle={styles.content}
     >
-      {(!isKeyboardVisible || fitsWithKeyboard) && (
+      {isPassageShown ? (
         <PassageQuote verseRef={verseRef} verseText={verseText} />
+      ) : (
+        <ToolbarText variant="overline" color="accent">
+          {formatRef(verseRef)}
+        </ToolbarText>
       )}
       {!isKeyboardVisible && isJoinedNote(text) && (
         <Notice
           icon={Merge}
           title="Two versions, both kept"
-          message="This note was changed in two places, so both are here. It can stay over the limit until you edit it."
+          message="This note was changed in two places, and no words were lost."
         />
       )}
       <WritingInput
