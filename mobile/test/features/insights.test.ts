@@ -129,6 +129,7 @@ it('lists the five most frequent tags', async () => {
   const chart = screen.getByLabelText('You were most often tired, in 3 check-ins.');
 
   expect(chart).toHaveTextContent(/^Tired3Hopeful2Loved1Sad1Angry1You/);
+  expect(chart).toHaveAccessibilityValue({ text: 'Tired 3, Hopeful 2, Loved 1, Sad 1, Angry 1' });
 });
 
 it('orders the weekdays as the locale does', async () => {
@@ -153,9 +154,9 @@ describe('year grid', () => {
   it('reaches back to the oldest entry', async () => {
     await openOldestYear();
 
-    expect(screen.getByHintText('February 2024 to January 2025')).toHaveAccessibleName(
-      'You checked in on 1 day in these twelve months.',
-    );
+    expect(
+      screen.getByLabelText('You checked in on 1 day in these twelve months.'),
+    ).toHaveAccessibilityValue({ text: 'February 2024 to January 2025' });
   });
 
   it('stops at the year of the oldest entry', async () => {

@@ -32,7 +32,7 @@ export function TopTagsChart({ insights }: { insights: Insights }): ReactElement
     <ChartCard
       title="Feelings you named most"
       finding={describeTopTags(insights)}
-      accessibilityHint={topTags
+      aria-valuetext={topTags
         .map(({ tag, entryCount }) => `${getTagLabel(tag)} ${entryCount}`)
         .join(', ')}
     >

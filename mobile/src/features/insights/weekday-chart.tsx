@@ -33,7 +33,7 @@ export function WeekdayChart({ insights }: { insights: Insights }): ReactElement
     <ChartCard
       title="Mood by weekday"
       finding={describeWeekdayMoods(insights)}
-      accessibilityHint={weekdayMoods.map(describeWeekday).join(', ')}
+      aria-valuetext={weekdayMoods.map(describeWeekday).join(', ')}
     >
       <View style={styles.columns}>
         {weekdayMoods.map(({ weekday, averageMood }) => (

@@ -54,7 +54,7 @@ export const YearChart = memo(function YearChart(): ReactElement | null {
       title="Your year"
       finding={describeYearGrid(rows)}
       accessory={stepper}
-      accessibilityHint={formatYearRange(range)}
+      aria-valuetext={formatYearRange(range)}
     >
       <AppText variant="caption" color="textMuted" style={styles.subtitle}>
         {formatYearRange(range)}
