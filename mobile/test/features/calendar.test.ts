@@ -81,3 +81,14 @@ it('reaches the month of the oldest entry through the picker', async () => {
 
   expect(screen.getByText('Long ago')).toBeOnTheScreen();
 });
+
+it('does not claim an empty month before the first download', async () => {
+  const app = createTestApp({ entries: [buildEntry()] });
+  app.network.setOffline(true);
+  await app.startApp();
+
+  await pressControl('Journal', 'tab');
+  await pressControl('Calendar');
+
+  expect(screen.getByText(/Tap a day/)).not.toHaveTextContent(/No check-ins/);
+});

@@ -6,7 +6,9 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { DownloadProgress } from '../../components/download-progress';
 import type { StackScreenProps } from '../../route-params';
+import { useAccountSelector } from '../../state/account-context';
 import { useDependencies } from '../../state/dependencies-context';
+import { isFirstDownloadComplete } from '../../state/sync-status';
 import { useEntriesInRange } from '../../state/use-entries';
 import { useToday } from '../../state/use-local-time';
 import { AppText } from '../../ui/app-text';
@@ -24,6 +26,7 @@ const MIN_REVEALED_HEIGHT = 260;
 export function CalendarScreen({ navigation }: StackScreenProps<'Calendar'>): ReactElement {
   const { accessibility } = useDependencies();
   const today = useToday();
+  const hasWholeJournal = useAccountSelector(isFirstDownloadComplete);
   const isReduceMotionEnabled = useReduceMotion();
   const windowHeight = useWindowDimensions().height;
   const scrollViewRef = useRef<ScrollView>(null);
@@ -71,7 +74,8 @@ export function CalendarScreen({ navigation }: StackScreenProps<'Calendar'>): Re
       <View onLayout={({ nativeEvent }) => setEntriesOffset(nativeEvent.layout.y)}>
         {selectedDate === undefined ? (
           <AppText color="textMuted" isCentered style={styles.emptyMessage}>
-            No check-ins in {formatMonth(month)}.{'\n'}Tap a day to write about it.
+            {hasWholeJournal && `No check-ins in ${formatMonth(month)}.\n`}
+            Tap a day to write about it.
           </AppText>
         ) : (
           <DayEntries localDate={selectedDate} onAdd={() => startCheckIn(selectedDate)} />

@@ -1,5 +1,5 @@
 import type { EmotionTag } from '@faith-journal/domain/entries/emotion-tags';
-import { formatCount } from '@faith-journal/domain/text/format-count';
+import { formatEntryCount } from '@faith-journal/domain/text/format-journal-size';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +21,7 @@ const NO_MATCHES_TITLE = 'No entries match';
 function describeMatches(matchCount: number | undefined): string {
   if (matchCount === undefined) return 'Searching your journal';
   if (matchCount === 0) return NO_MATCHES_TITLE;
-  return `${formatCount(matchCount, 'entry', 'entries')} found`;
+  return `${formatEntryCount(matchCount)} found`;
 }
 
 /** The journal's entries, with the search field and tag filter that narrow them. */
