@@ -1,6 +1,6 @@
 import { escapeUTF8 } from 'entities';
 import { getPassageText } from '../bible/bundled-text';
-import { isBundledTranslation, TRANSLATION_NAMES, type Translation } from '../bible/translations';
+import { getBundledTranslation, TRANSLATION_NAMES, type Translation } from '../bible/translations';
 import { compareRefs, formatRef } from '../bible/verse-ref';
 import { formatLongDate, formatMediumDate, formatMonth, formatTime } from '../calendar/format-date';
 import type { LocalDate } from '../calendar/local-date';
@@ -8,7 +8,7 @@ import { compareEntries } from '../entries/compare-entries';
 import { getTagLabel } from '../entries/emotion-tags';
 import type { Entry } from '../entries/entry';
 import { getMoodLabel, MAX_MOOD } from '../entries/mood';
-import { formatCount } from '../text/format-count';
+import { formatEntryCount } from '../text/format-journal-size';
 import type { SavedVerse } from '../verses/saved-verse';
 import { COVER_ILLUSTRATION, JOURNAL_STYLESHEET } from './journal-html-assets';
 import type { JournalContent } from './journal-json';
@@ -32,7 +32,7 @@ function renderUserText(text: string | null): string {
 function renderCover(sortedEntries: readonly Entry[], today: LocalDate): string {
   const boundaryEntries = [...sortedEntries.slice(0, 1), ...sortedEntries.slice(-1)];
   const boundaryMonths = new Set(boundaryEntries.map((entry) => formatMonth(entry.localDate)));
-  const entryCount = formatCount(sortedEntries.length, 'entry', 'entries');
+  const entryCount = formatEntryCount(sortedEntries.length);
   return `<header class="cover">
 ${COVER_ILLUSTRATION}
 <h1>My Journal</h1>
@@ -69,10 +69,8 @@ function renderEntries(sortedEntries: readonly Entry[], uses24HourClock: boolean
 }
 
 function renderSavedVerse({ ref, note }: SavedVerse, preferredTranslation: Translation): string {
-  const translation =
-    isBundledTranslation(preferredTranslation) && getPassageText(ref, preferredTranslation) !== ''
-      ? preferredTranslation
-      : 'KJV';
+  const bundledTranslation = getBundledTranslation(preferredTranslation);
+  const translation = getPassageText(ref, bundledTranslation) === '' ? 'KJV' : bundledTranslation;
   return `<article>
 <h3>${formatRef(ref)}</h3>
 <p class="details">${TRANSLATION_NAMES[translation]}</p>

@@ -40,7 +40,12 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>): ReactE
           title="Nothing to export yet"
           message="After your first check-in, you can take a copy of your journal from here."
         >
-          <Button isCompact label="Check in" onPress={() => navigation.navigate('CheckIn')} />
+          <Button
+            isCompact
+            variant="soft"
+            label="Check in"
+            onPress={() => navigation.navigate('CheckIn')}
+          />
         </EmptyState>
       </ScrollScreen>
     );

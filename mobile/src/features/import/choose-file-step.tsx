@@ -30,7 +30,7 @@ export function ChooseFileStep({ isPicking, onChooseFile }: ChooseFileStepProps)
         <InfoRow
           icon={FileSpreadsheet}
           label="From Daylio"
-          description="In Daylio, open More, then Export Entries, and choose CSV."
+          description="In Daylio, open More, then Export Entries, and choose CSV (table)."
         />
         <InfoRow
           icon={Archive}

@@ -33,7 +33,7 @@ interface ImportFlow {
 }
 
 const UNREADABLE_FILE_MESSAGE =
-  'This file couldn’t be opened. If it is in cloud storage, save it to this phone first.';
+  'This file couldn’t be opened. If it is in cloud storage, save it to this phone first. If it comes from a spreadsheet, save it as CSV UTF-8.';
 
 async function createPlan(account: Account, file: ImportFile): Promise<ImportPlan> {
   const { entries, savedVerseRecords } = await readCompleteJournal(account);
@@ -66,9 +66,8 @@ export function useImport(): ImportFlow {
       setState(await previewFile(account, pickedFile));
     } catch {
       // While the journal is incomplete, `idle` shows the download instead.
-      if (isJournalComplete(account))
-        setState({ status: 'refused', message: UNREADABLE_FILE_MESSAGE });
-      else setState({ status: 'idle' });
+      if (!isJournalComplete(account)) return setState({ status: 'idle' });
+      setState({ status: 'refused', message: UNREADABLE_FILE_MESSAGE });
     }
   }
 
