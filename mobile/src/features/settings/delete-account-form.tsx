@@ -3,7 +3,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAccount } from '../../state/account-context';
-import { useDependencies } from '../../state/dependencies-context';
 import { useSession } from '../../state/session-context';
 import { useAnnouncement } from '../../state/use-announcement';
 import { Button } from '../../ui/button';
@@ -27,7 +26,6 @@ const FAILURE_NOTICES = {
 export function DeleteAccountForm(): ReactElement {
   const account = useAccount();
   const session = useSession();
-  const { accessibility } = useDependencies();
   const [confirmationText, setConfirmationText] = useState('');
   const [status, setStatus] = useState<'idle' | 'deleting' | 'offline' | 'failed'>('idle');
   const isDeleting = status === 'deleting';
@@ -39,7 +37,6 @@ export function DeleteAccountForm(): ReactElement {
     setStatus('deleting');
     const failure = await session.deleteAccount(account);
     if (failure) setStatus(failure === 'offline' ? 'offline' : 'failed');
-    else accessibility.announceMessage('Your account was deleted');
   }
 
   return (
