@@ -14,17 +14,35 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'stemmer',
 ];
 
+/** Tests that import no React Native. They run once, without a platform's set-up. */
+const NODE_TEST_PATTERN = '/test/(config|storage|sync|state)/(?!.*-hooks|session).*\\.test\\.ts$';
+
+/** Jest's sandbox makes reading a global slow, so it passes these to each module as arguments. */
+const INJECTED_GLOBALS = ['Array', 'Error', 'JSON', 'Map', 'Math', 'Object', 'Set', 'Symbol'];
+
+/** Compiles as Metro does for Hermes, and skips the search for Babel's configuration files. */
+function createBabelTransform(platform) {
+  return [
+    'babel-jest',
+    {
+      presets: ['babel-preset-expo'],
+      caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+      babelrc: false,
+      configFile: false,
+      browserslistConfigFile: false,
+    },
+  ];
+}
+
 /** A file named `*.ios.test.ts` or `*.android.test.ts` runs on that platform only. */
 function createProject(platform, otherPlatform, { watchPlugins, ...preset }) {
-  const babelTransform = [
-    'babel-jest',
-    { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
-  ];
+  const babelTransform = createBabelTransform(platform);
   return {
     ...preset,
     displayName: platform,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`, '<rootDir>/test/config/'],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`, NODE_TEST_PATTERN],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     setupFiles: [...preset.setupFiles, '<rootDir>/test/app/native-mocks.ts'],
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
@@ -43,13 +61,17 @@ function createProject(platform, otherPlatform, { watchPlugins, ...preset }) {
 
 export default {
   testTimeout: 60_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', 'android', iosPreset),
     createProject('android', 'ios', androidPreset),
     {
-      displayName: 'config',
-      testMatch: ['<rootDir>/test/config/*.test.ts'],
-      transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      displayName: 'node',
+      testRegex: NODE_TEST_PATTERN,
+      sandboxInjectedGlobals: INJECTED_GLOBALS,
+      transform: { '\\.[jt]sx?$': createBabelTransform('ios') },
+      transformIgnorePatterns: ['/node_modules/(?!stemmer)'],
     },
   ],
 };

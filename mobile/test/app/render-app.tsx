@@ -5,15 +5,19 @@ import { setUpTests } from 'react-native-reanimated';
 import { createApp } from '../../src/create-app';
 import { createFakeDataPorts } from '../fakes/data-ports';
 import { createFakeDevicePorts } from '../fakes/device-ports';
+import { removeRenderingOverhead } from './rendering-overhead';
 import { listUnlabelledControls } from './unlabelled-controls';
 
 /** Exceeds a result poll, the delay of the "Syncing" chip, and a tab transition. */
 const SETTLE_DURATION_MS = 1000;
+/** Far from the fake clock's date, so that code which bypasses the clock port fails. */
+const SYSTEM_TIME_MS = Date.parse('2031-07-15T03:00:00Z');
 
 setUpTests();
+removeRenderingOverhead();
 
 beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+  jest.useFakeTimers({ now: SYSTEM_TIME_MS, doNotFake: ['nextTick', 'queueMicrotask'] });
   jest.spyOn(console, 'error').mockClear();
   jest.spyOn(console, 'warn').mockClear();
 });
