@@ -5,11 +5,13 @@ import { createBrowserDependencies } from './create-browser-dependencies';
 import { DialogHost } from './fakes/dialog-host';
 import { simulateFontScale } from './simulate-font-scale';
 import { SimulatedSafeArea } from './simulated-safe-area';
+import { suppressDragClicks } from './suppress-drag-clicks';
 import './phone-screen.css';
 import './system-theme.css';
 
 export function createBrowserApp(): ComponentType {
   simulateFontScale();
+  suppressDragClicks();
   const App = createApp(createBrowserDependencies(getApiUrl(location.href)));
 
   return function BrowserApp(): ReactElement {

@@ -67,7 +67,29 @@ body::before {
   }
 }
 
-/* react-native-web ignores thumbColor while a Switch is on. */
+/* The Switch of react-native-web (a track, a thumb and an input), in the shape of the iOS one. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+div:has(> input[role='switch']:disabled) {
+  opacity: 0.5;
+}
+
+div:has(+ div + input[role='switch']) {
+  height: 100%;
+  border-radius: 16px !important;
+}
+
 div:has(+ input[role='switch']) {
+  inset: 0 !important;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 2px !important;
   background-color: white !important;
+}
+
+div:has(+ input[role='switch']:checked) {
+  translate: 20px;
 }
