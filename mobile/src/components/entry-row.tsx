@@ -28,7 +28,7 @@ export function EntryRow({ entry }: { entry: Entry }): ReactElement {
   return (
     <AppPressable
       aria-label={`${moodLabel}, ${dateLabel}. ${excerpt}`}
-      onPress={() => navigation.push('EntryDetail', { entryId: entry.id })}
+      onPress={() => navigation.navigate('EntryDetail', { entryId: entry.id })}
       style={[styles.row, isLargeText && styles.column]}
     >
       <MoodFace mood={entry.mood} size={40} />

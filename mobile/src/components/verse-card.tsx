@@ -51,7 +51,7 @@ export function VerseCard({
       <AppPressable
         aria-label={`${reference}. ${verseText.text}`}
         accessibilityHint="Opens the story, study and prayer"
-        onPress={() => navigation.push('VerseDetail', { ref: verseRef })}
+        onPress={() => navigation.navigate('VerseDetail', { ref: verseRef })}
         {...accessibilityProps}
       >
         <ScriptureText verseText={verseText} />

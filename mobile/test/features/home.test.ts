@@ -1,5 +1,5 @@
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { saveCheckIn } from '../app/check-in-steps';
 import { createTestApp, pressControl, renderApp, runAction } from '../app/render-app';
 
@@ -65,6 +65,19 @@ describe('Recent Journey', () => {
     await pressControl('See all');
 
     expect(screen.getByRole('tab', { name: 'Journal' })).toBeSelected();
+  });
+
+  it('opens an entry once on a double tap', async () => {
+    await renderApp({ entries: buildDailyEntries([8]) });
+    const row = screen.getByRole('button', { name: /Day 8/ });
+
+    await runAction(() => {
+      fireEvent.press(row);
+      fireEvent.press(row);
+    });
+    await pressControl('Back');
+
+    expect(screen.getByRole('heading', { name: 'Recent Journey' })).toBeOnTheScreen();
   });
 
   it('does not claim an empty journal before the first download', async () => {
