@@ -160,6 +160,13 @@ describe('before consent', () => {
 
     expect(listSaveToggles()).toHaveLength(3);
     expect(screen.queryByText(AI_NOTE)).toBeNull();
+  });
+
+  it('keeps the entry from the model after the user declines', async () => {
+    await saveCheckIn(TEXT);
+
+    await pressControl('Don’t use AI');
+
     expect(app.server.listEntries()).toMatchObject([{ isModelEligible: false }]);
   });
 

@@ -44,7 +44,9 @@ export function TextStep({
   const isSmallWindow = useSmallWindow();
   const [skipCount, setSkipCount] = useState(0);
   const prompt = chooseWritingPrompt(draft.mood, draft.localDate, skipCount);
-  const isHeightLimited = isKeyboardVisible && (isSmallWindow || isLargeText);
+  const isHeightLimited = isKeyboardVisible
+    ? isSmallWindow || isLargeText
+    : isSmallWindow && isLargeText;
   const isPromptVisible =
     !isHeightLimited && draft.text.length <= (isLargeText ? 0 : MAX_PROMPTED_TEXT_LENGTH);
   return (

@@ -13,7 +13,7 @@ import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { MoodFace } from '../../ui/mood-face';
 import { useTheme } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 import { useLargeText } from '../../ui/use-large-text';
 import { useSmallWindow } from '../../ui/use-small-window';
 
@@ -39,7 +39,7 @@ function CheckInPrompt({ onCheckIn }: { onCheckIn: () => void }): ReactElement {
 function TodaysMood({ mood, onCheckIn }: { mood: number; onCheckIn: () => void }): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useLargeText();
-  const faceSize = useSmallWindow() ? 40 : 52;
+  const faceSize = useSmallWindow() || isLargeText ? MIN_TOUCH_SIZE : 52;
   const streakDayCount = calculateStreak(useEntryIndex().entryDates, useToday());
   return (
     <Card style={isLargeText ? styles.column : styles.row}>
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   prompt: { gap: 6 },
   faces: { flexDirection: 'row', justifyContent: 'space-between', maxWidth: 154 },
   streak: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  cornerButton: { position: 'absolute', top: spacing.xl, right: spacing.lg },
+  cornerButton: { position: 'absolute', top: spacing.lg, right: spacing.lg },
 });

@@ -23,6 +23,7 @@ export function ReminderNotice(): ReactElement | null {
     <Notice icon={BellOff} message="Your daily reminder isn’t on for this phone yet.">
       <Button
         isCompact
+        variant="surface"
         label="Remind me"
         onPress={() => void requestPermission().then(dismissNotice)}
       />

@@ -36,10 +36,10 @@ export function UnreadableValuesNotice(): ReactElement | null {
   return (
     <Notice
       icon={CircleAlert}
-      title="Some recent writing was damaged on this phone"
+      title="Some recent writing was damaged"
       message="It hadn’t synced yet. What remains of it is kept, and you can save it as a file."
     >
-      <Button isCompact label="Save a copy" onPress={shareValues} />
+      <Button isCompact variant="surface" label="Save a copy" onPress={shareValues} />
       <Button isCompact variant="plain" label="Remove" onPress={() => void confirmDiscard()} />
     </Notice>
   );

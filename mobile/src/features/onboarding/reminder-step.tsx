@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { OnboardingScreenProps } from '../../route-params';
 import { useAccount } from '../../state/account-context';
 import { useDependencies } from '../../state/dependencies-context';
@@ -11,6 +12,7 @@ import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { SceneBanner } from '../../ui/scene-banner';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { spacing } from '../../ui/tokens';
 import { OnboardingStep } from './onboarding-step';
 
 const PRESET_TIMES = [
@@ -42,10 +44,15 @@ export function ReminderStep({ navigation }: OnboardingScreenProps<'ReminderStep
   }
 
   const footer = (
-    <>
-      <Button variant="plain" isCompact label="Skip" onPress={() => completeStep(false)} />
-      <Button label="Remind me" onPress={enableReminder} />
-    </>
+    <View style={styles.buttons}>
+      <Button
+        variant="soft"
+        label="Skip"
+        onPress={() => completeStep(false)}
+        style={styles.button}
+      />
+      <Button label="Remind me" onPress={enableReminder} style={styles.button} />
+    </View>
   );
   return (
     <OnboardingStep
@@ -76,3 +83,8 @@ export function ReminderStep({ navigation }: OnboardingScreenProps<'ReminderStep
     </OnboardingStep>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

@@ -15,7 +15,7 @@ export function RecoveryScreen({ title, message, onRetry }: RecoveryScreenProps)
   useAnnouncement(title);
   return (
     <ScrollScreen>
-      <EmptyState sceneKey="lighthouseCoast" title={title} message={message}>
+      <EmptyState sceneKey="mountainVillage" title={title} message={message}>
         <Button isCompact icon={RefreshCw} label="Try again" onPress={onRetry} />
       </EmptyState>
     </ScrollScreen>

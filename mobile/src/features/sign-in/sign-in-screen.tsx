@@ -12,7 +12,7 @@ import { radius, sceneColors, spacing } from '../../ui/tokens';
 import { useLargeText } from '../../ui/use-large-text';
 
 // More growth would push the button off a small screen.
-const MAX_FONT_SCALE = 1.5;
+const MAX_FONT_SCALE = 1.3;
 
 const FAILURE_MESSAGES: Partial<Record<SignInStatus, string>> = {
   offline: "Can't reach sign-in, try again",
