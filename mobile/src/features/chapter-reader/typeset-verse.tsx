@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { AppText } from '../../ui/app-text';
 
 /** Captures the letters after the first in "LORD" and "GOD", which translate the divine name. */
@@ -14,9 +14,9 @@ export const TypesetVerse = memo(function TypesetVerse({ text }: { text: string 
         index % 2 === 0 ? (
           part
         ) : (
-          <AppText key={index} variant="reading" style={styles.smallCapitals}>
+          <Text key={index} style={styles.smallCapitals}>
             {part}
-          </AppText>
+          </Text>
         ),
       )}
     </AppText>
