@@ -16,7 +16,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** With entryId, edits that entry or resumes its draft. Otherwise starts a new entry. */
-  CheckIn: { entryId?: string; localDate?: LocalDate; mood?: number } | undefined;
+  CheckIn: { entryId?: string; localDate?: LocalDate } | undefined;
   Recommendations: { entryId: string };
   EntryDetail: { entryId: string };
   Calendar: undefined;

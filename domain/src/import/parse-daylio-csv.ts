@@ -39,6 +39,11 @@ function refuseAmbiguousDate(row: DatedRow): ImportRefusal {
   );
 }
 
+/** Decoding as UTF-8 yields U+FFFD for each non-ASCII character of another encoding. */
+function hasReplacementCharacter({ cells }: DaylioRow): boolean {
+  return Object.values(cells).some((cell) => cell?.includes('\uFFFD'));
+}
+
 function skipRow({ firstLine, lastLine }: DaylioRow, cause: string): SkippedRow {
   const location =
     firstLine === lastLine ? `Line ${firstLine}` : `Lines ${firstLine} to ${lastLine}`;
@@ -71,6 +76,13 @@ export function parseDaylioCsv(text: string): ImportFile | ImportRefusal {
     );
   }
   if (rows.length > MAX_IMPORT_ENTRY_COUNT) return ENTRY_COUNT_REFUSAL;
+
+  const undecodableRow = rows.find(hasReplacementCharacter);
+  if (undecodableRow) {
+    return createRefusal(
+      `Line ${undecodableRow.firstLine} has a character that couldn’t be read. Save the file as CSV UTF-8, or remove that character.`,
+    );
+  }
 
   const datedRows = resolveRowDates(rows);
   const ambiguousRow = datedRows.find((row) => row.possibleDates.length > 1);

@@ -106,3 +106,14 @@ describe('parseDaylioCsv', () => {
     expect(parseAcceptedFile(csv).skippedRows[0]?.location).toBe('Lines 6 to 7');
   });
 });
+
+it('refuses a Windows-1252 file with the line of its first non-ASCII character', () => {
+  const csv = 'full_date,time,mood,note\n2024-01-30,09:00,good,Tea\n2024-01-31,09:00,good,Café';
+
+  const result = parseDaylioCsv(Buffer.from(csv, 'latin1').toString('utf8'));
+
+  expect(result).toMatchObject({
+    isRefused: true,
+    message: expect.stringMatching(/^Line 3 .*UTF-8/),
+  });
+});

@@ -3,7 +3,6 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
 import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useAccount } from '../state/account-context';
 import { useDependencies } from '../state/dependencies-context';
 import { updateSettings } from '../state/settings';
 import { useDevicePreferences, useSettings } from '../state/use-settings';
@@ -12,11 +11,12 @@ import { ListGroup } from '../ui/list-group';
 import { ListRow } from '../ui/list-row';
 import { SwitchRow } from '../ui/switch-row';
 import { useNotificationPermission } from './use-notification-permission';
+import { useAccountAction } from './use-account-action';
 
 const DENIED_MESSAGE = 'Notifications are off';
 
 export function ReminderSettings(): ReactElement {
-  const account = useAccount();
+  const saveSettings = useAccountAction(updateSettings);
   const { accessibility, externalLinks, pickers } = useDependencies();
   const { reminderEnabled, reminderTime } = useSettings();
   const { pushDevice } = useDevicePreferences();
@@ -29,17 +29,17 @@ export function ReminderSettings(): ReactElement {
   useEffect(() => {
     if (permission !== 'granted' || !isAwaitingPermission.current) return;
     isAwaitingPermission.current = false;
-    updateSettings(account, { reminderEnabled: true });
-  }, [account, permission]);
+    saveSettings({ reminderEnabled: true });
+  }, [permission, saveSettings]);
 
   async function enableReminder(): Promise<void> {
-    if (await requestPermission()) updateSettings(account, { reminderEnabled: true });
+    if (await requestPermission()) saveSettings({ reminderEnabled: true });
     else accessibility.announceMessage(DENIED_MESSAGE);
   }
 
   function toggleReminder(isEnabled: boolean): void {
     if (isEnabled) void enableReminder();
-    else updateSettings(account, { reminderEnabled: false });
+    else saveSettings({ reminderEnabled: false });
   }
 
   function openSystemSettings(): void {
@@ -65,7 +65,7 @@ export function ReminderSettings(): ReactElement {
           <pickers.TimePicker
             accessibilityLabel="Reminder time"
             value={reminderTime}
-            onChange={(time) => updateSettings(account, { reminderTime: time })}
+            onChange={(time) => saveSettings({ reminderTime: time })}
           />
         </ListRow>
       )}

@@ -1,13 +1,13 @@
 import { formatRef, type VerseRef } from '@faith-journal/domain/bible/verse-ref';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
-import { useAccount } from '../state/account-context';
 import { useDependencies } from '../state/dependencies-context';
 import { saveVerse } from '../state/saved-verses';
 import { useSavedVerse } from '../state/use-saved-verses';
 import type { ControlVariant } from '../ui/control-colors';
 import { IconButton } from '../ui/icon-button';
 import { useUnsaveVerse } from './use-unsave-verse';
+import { useAccountAction } from './use-account-action';
 
 interface SaveVerseButtonProps {
   verseRef: VerseRef;
@@ -18,7 +18,7 @@ export function SaveVerseButton({
   verseRef,
   variant = 'plain',
 }: SaveVerseButtonProps): ReactElement {
-  const account = useAccount();
+  const addSavedVerse = useAccountAction(saveVerse);
   const { accessibility, haptics } = useDependencies();
   const savedVerse = useSavedVerse(verseRef);
   const unsaveVerse = useUnsaveVerse();
@@ -27,8 +27,7 @@ export function SaveVerseButton({
     haptics.playSelection();
     if (savedVerse) {
       unsaveVerse(savedVerse);
-    } else {
-      saveVerse(account, verseRef);
+    } else if (addSavedVerse(verseRef)) {
       accessibility.announceMessage('Saved to Bible Study');
     }
   }

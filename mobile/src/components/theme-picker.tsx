@@ -1,13 +1,13 @@
 import type { Settings } from '@faith-journal/domain/users/user';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccount } from '../state/account-context';
 import { updateSettings } from '../state/settings';
 import { useSettings } from '../state/use-settings';
 import { OptionCard } from '../ui/option-card';
 import { SceneBanner } from '../ui/scene-banner';
 import { useTheme, type ColorScheme } from '../ui/theme';
 import { ThemeThumbnail } from '../ui/theme-thumbnail';
+import { useAccountAction } from './use-account-action';
 
 interface ThemeOption {
   title: string;
@@ -24,7 +24,7 @@ export const THEME_OPTIONS: Record<Settings['theme'], ThemeOption> = {
 };
 
 export function ThemePicker(): ReactElement {
-  const account = useAccount();
+  const saveSettings = useAccountAction(updateSettings);
   const selectedTheme = useSettings().theme;
   const { scheme } = useTheme();
   return (
@@ -38,7 +38,7 @@ export function ThemePicker(): ReactElement {
             description={THEME_OPTIONS[theme].description}
             illustration={<ThemeThumbnail schemes={THEME_OPTIONS[theme].schemes} />}
             isSelected={theme === selectedTheme}
-            onPress={() => updateSettings(account, { theme })}
+            onPress={() => saveSettings({ theme })}
           />
         ))}
       </View>

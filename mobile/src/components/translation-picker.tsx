@@ -7,12 +7,12 @@ import {
 import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccount } from '../state/account-context';
 import { updateSettings } from '../state/settings';
 import { useSettings } from '../state/use-settings';
 import { useAvailableTranslations, useVerseText } from '../state/use-verse-text';
 import { OptionCard } from '../ui/option-card';
 import { PassageQuote } from './passage-quote';
+import { useAccountAction } from './use-account-action';
 
 const PREVIEW_REF = parseRefKey('PSA 23:1');
 
@@ -25,7 +25,7 @@ function describeTranslation(translation: Translation, isAvailable: boolean): st
 
 /** Changes the translation setting, below a verse in the selected translation. */
 export function TranslationPicker(): ReactElement {
-  const account = useAccount();
+  const saveSettings = useAccountAction(updateSettings);
   const selectedTranslation = useSettings().translation;
   const availableTranslations = useAvailableTranslations();
   const verseText = useVerseText(PREVIEW_REF);
@@ -42,7 +42,7 @@ export function TranslationPicker(): ReactElement {
               availableTranslations.includes(translation),
             )}
             isSelected={translation === selectedTranslation}
-            onPress={() => updateSettings(account, { translation })}
+            onPress={() => saveSettings({ translation })}
           />
         ))}
       </View>

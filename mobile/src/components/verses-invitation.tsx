@@ -1,15 +1,15 @@
 import { hasTextOrTags, type Entry } from '@faith-journal/domain/entries/entry';
 import type { ReactElement } from 'react';
-import { useAccount } from '../state/account-context';
 import { findEntryVerses } from '../state/entry-actions';
 import { useEntryStatus } from '../state/use-entries';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { useAppNavigation } from './use-app-navigation';
+import { useAccountAction } from './use-account-action';
 
 /** The next step for an entry that has no verses. */
 export function VersesInvitation({ entry }: { entry: Entry }): ReactElement {
-  const account = useAccount();
+  const findVerses = useAccountAction(findEntryVerses);
   const navigation = useAppNavigation();
   const { hasDraft } = useEntryStatus(entry);
 
@@ -17,7 +17,7 @@ export function VersesInvitation({ entry }: { entry: Entry }): ReactElement {
   if (hasTextOrTags(entry) && !hasDraft) {
     return (
       <EmptyState sceneKey="islandChapel" title="This entry has no verses yet">
-        <Button isCompact label="Find verses" onPress={() => findEntryVerses(account, entry.id)} />
+        <Button isCompact label="Find verses" onPress={() => findVerses(entry.id)} />
       </EmptyState>
     );
   }

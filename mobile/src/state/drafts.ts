@@ -10,9 +10,8 @@ const INITIAL_MOOD = 5;
 export interface DraftOptions {
   /** Resumes this entry's draft, or starts an edit of the entry. */
   entryId?: string;
-  /** Initial values of a new entry. */
+  /** Initial date of a new entry. */
   localDate?: LocalDate;
-  mood?: number;
 }
 
 /** Stores nothing: a draft exists from its first writeDraft with unsaved content. */
@@ -26,9 +25,16 @@ export function openDraft({ storage, ports }: Account, options: DraftOptions = {
     const { id, localDate, mood, tags, text } = baseEntry;
     return { entryId: id, writeId, baseEntry, localDate, mood, tags, text };
   }
-  const { localDate = readDeviceState(ports).localDateTime.localDate, mood = INITIAL_MOOD } =
-    options;
-  return { entryId: writeId, writeId, baseEntry: null, localDate, mood, tags: [], text: '' };
+  const { localDate = readDeviceState(ports).localDateTime.localDate } = options;
+  return {
+    entryId: writeId,
+    writeId,
+    baseEntry: null,
+    localDate,
+    mood: INITIAL_MOOD,
+    tags: [],
+    text: '',
+  };
 }
 
 /** False for an unchanged edit, and for a new entry with only a mood and a date. */

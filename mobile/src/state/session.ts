@@ -111,7 +111,7 @@ export function createSession(ports: SessionPorts): Session {
   }
 
   async function eraseAccount(): Promise<SessionState> {
-    const savedSession = await revokeSavedSession();
+    const savedSession = await readSavedSession(secretStore);
     // The saved session is deleted last, so that a crash leaves no store without an owner.
     if (savedSession) await accountStores.deleteStore(savedSession.user.id);
     await ports.notificationScheduler.cancelAllReminders();
@@ -161,7 +161,7 @@ export function createSession(ports: SessionPorts): Session {
       if (store.getState().signInStatus === 'inProgress') return;
       await completeSignIn(authProvider.requestCredential(createSignInServer(network)));
     },
-    signOut: () => runTransition(eraseAccount),
+    signOut: () => runTransition(() => revokeSavedSession().then(eraseAccount)),
     async deleteAccount(account) {
       const { failure } = await sendRequest(account, () =>
         account.api.users.deleteAccount.mutate(),

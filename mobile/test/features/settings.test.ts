@@ -199,3 +199,13 @@ describe('account deletion', () => {
     expect(screen.getByRole('button', { name: 'Export as JSON' })).toBeOnTheScreen();
   });
 });
+
+it('says so when a setting cannot be stored', async () => {
+  const app = await renderApp();
+  await openSettingsPage('Theme, System');
+  app.accountStores.getStore(USER_ID).setWriteLimit(0);
+
+  await pressControl(/^Dark/, 'radio');
+
+  expect(screen.getByText(/^That couldn’t be saved/)).toBeOnTheScreen();
+});

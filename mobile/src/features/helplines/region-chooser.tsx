@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccount } from '../../state/account-context';
+import { useAccountAction } from '../../components/use-account-action';
 import { useDependencies } from '../../state/dependencies-context';
 import { updateDevicePreferences } from '../../state/settings';
 import { useHelplineRegion } from '../../state/use-helpline-region';
@@ -20,7 +20,7 @@ const UNLISTED_REGION = { regionCode: 'ZZ', name: 'Somewhere else' };
 const REGION_OPTIONS = [...HELPLINE_REGIONS, UNLISTED_REGION];
 
 export function RegionChooser(): ReactElement {
-  const account = useAccount();
+  const savePreferences = useAccountAction(updateDevicePreferences);
   const { accessibility } = useDependencies();
   const { colors } = useTheme();
   const region = useHelplineRegion();
@@ -29,7 +29,7 @@ export function RegionChooser(): ReactElement {
   const label = region?.name ?? 'Choose your country';
 
   function selectRegion({ regionCode, name }: typeof UNLISTED_REGION): void {
-    updateDevicePreferences(account, { helplineRegionCode: regionCode });
+    savePreferences({ helplineRegionCode: regionCode });
     setIsExpanded(false);
     accessibility.announceMessage(`${name} selected`);
   }

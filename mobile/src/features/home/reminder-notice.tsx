@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useNotificationPermission } from '../../components/use-notification-permission';
-import { useAccount } from '../../state/account-context';
+import { useAccountAction } from '../../components/use-account-action';
 import { updateDevicePreferences } from '../../state/settings';
 import { useDevicePreferences, useSettings } from '../../state/use-settings';
 import { Button } from '../../ui/button';
@@ -9,13 +9,13 @@ import { Notice } from '../../ui/notice';
 
 /** Requests the permission on a new phone, which receives reminderEnabled but skips Onboarding. */
 export function ReminderNotice(): ReactElement | null {
-  const account = useAccount();
+  const savePreferences = useAccountAction(updateDevicePreferences);
   const { reminderEnabled } = useSettings();
   const { isReminderNoticeDismissed } = useDevicePreferences();
   const { permission, requestPermission } = useNotificationPermission();
 
   function dismissNotice(): void {
-    updateDevicePreferences(account, { isReminderNoticeDismissed: true });
+    savePreferences({ isReminderNoticeDismissed: true });
   }
 
   if (!reminderEnabled || permission !== 'undetermined' || isReminderNoticeDismissed) return null;

@@ -1,8 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAccountAction } from '../../components/use-account-action';
 import type { OnboardingScreenProps } from '../../route-params';
-import { useAccount } from '../../state/account-context';
 import { useDependencies } from '../../state/dependencies-context';
 import { updateSettings } from '../../state/settings';
 import { useSettings } from '../../state/use-settings';
@@ -27,12 +27,12 @@ function chooseSceneKey(reminderTime: string): string {
 }
 
 export function ReminderStep({ navigation }: OnboardingScreenProps<'ReminderStep'>): ReactElement {
-  const account = useAccount();
+  const saveSettings = useAccountAction(updateSettings);
   const { notificationScheduler, pickers } = useDependencies();
   const [reminderTime, setReminderTime] = useState(useSettings().reminderTime);
 
   function completeStep(reminderEnabled: boolean): void {
-    updateSettings(account, { reminderEnabled, reminderTime });
+    saveSettings({ reminderEnabled, reminderTime });
     navigation.navigate('ThemeStep');
   }
 

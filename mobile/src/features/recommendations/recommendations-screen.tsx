@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AiConsentSheet } from '../../components/ai-consent-sheet';
 import { EntryVerses } from '../../components/entry-verses';
 import { SafetyCard } from '../../components/safety-card';
+import { useAccountAction } from '../../components/use-account-action';
 import type { StackScreenProps } from '../../route-params';
-import { useAccount } from '../../state/account-context';
 import { answerAiConsent } from '../../state/entry-actions';
 import { useEntry } from '../../state/use-entries';
 import { Button } from '../../ui/button';
@@ -22,7 +22,7 @@ export function RecommendationsScreen({
   navigation,
   route,
 }: StackScreenProps<'Recommendations'>): ReactElement {
-  const account = useAccount();
+  const saveConsentAnswer = useAccountAction(answerAiConsent);
   const entry = useEntry(route.params.entryId);
   const needsAiConsent = useNeedsAiConsent(entry);
   const isInteractive = useHasElapsed(INPUT_DELAY_MS);
@@ -56,7 +56,7 @@ export function RecommendationsScreen({
       {needsAiConsent && (
         <AiConsentSheet
           includesSavedEntry
-          onAnswer={(answer) => answerAiConsent(account, answer, entry.id)}
+          onAnswer={(answer) => saveConsentAnswer(answer, entry.id)}
         />
       )}
     </View>

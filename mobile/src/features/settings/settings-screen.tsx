@@ -14,8 +14,8 @@ import { AiConsentSheet } from '../../components/ai-consent-sheet';
 import { AppLockRow } from '../../components/app-lock-row';
 import { ReminderSettings } from '../../components/reminder-settings';
 import { THEME_OPTIONS } from '../../components/theme-picker';
+import { useAccountAction } from '../../components/use-account-action';
 import type { StackScreenProps } from '../../route-params';
-import { useAccount } from '../../state/account-context';
 import { updateSettings } from '../../state/settings';
 import { useSettings } from '../../state/use-settings';
 import { LinkRow } from '../../ui/link-row';
@@ -26,14 +26,14 @@ import { SwitchRow } from '../../ui/switch-row';
 import { SignOutRow } from './sign-out-row';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
-  const account = useAccount();
+  const saveSettings = useAccountAction(updateSettings);
   const { translation, theme, aiConsent } = useSettings();
   const [isConsentSheetOpen, setIsConsentSheetOpen] = useState(false);
   // Android's back button closes the sheet without an answer.
   usePreventRemove(isConsentSheetOpen, () => setIsConsentSheetOpen(false));
 
   function saveConsent(answer: 'granted' | 'declined'): void {
-    updateSettings(account, { aiConsent: answer });
+    saveSettings({ aiConsent: answer });
     setIsConsentSheetOpen(false);
   }
 

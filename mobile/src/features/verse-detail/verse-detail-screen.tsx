@@ -2,8 +2,8 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AiConsentSheet } from '../../components/ai-consent-sheet';
+import { useAccountAction } from '../../components/use-account-action';
 import type { StackScreenProps } from '../../route-params';
-import { useAccount } from '../../state/account-context';
 import { answerAiConsent } from '../../state/entry-actions';
 import { useSettings } from '../../state/use-settings';
 import { useVerseText } from '../../state/use-verse-text';
@@ -20,7 +20,7 @@ export function VerseDetailScreen({
   route,
 }: StackScreenProps<'VerseDetail'>): ReactElement {
   const { ref: verseRef, translation: initialTranslation } = route.params;
-  const account = useAccount();
+  const saveConsentAnswer = useAccountAction(answerAiConsent);
   const settings = useSettings();
   const [translation, setTranslation] = useState(initialTranslation ?? settings.translation);
   const [openSheet, setOpenSheet] = useState<'consent' | 'share' | null>(null);
@@ -33,7 +33,7 @@ export function VerseDetailScreen({
   usePreventRemove(openSheet !== null, closeSheet);
 
   function handleConsentAnswer(answer: 'granted' | 'declined'): void {
-    answerAiConsent(account, answer);
+    saveConsentAnswer(answer);
     closeSheet();
   }
 
