@@ -4,9 +4,11 @@ import { throttleTask } from '../src/jobs/throttle-task';
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-function startJobs(jobCount, taskFields) {
+const IDLE_POOL = { totalCount: 5, idleCount: 3, waitingCount: 0 };
+
+function startJobs(jobCount, taskFields, pool = IDLE_POOL) {
   const task = throttleTask({ name: 'test', runner: 'batch', ...taskFields });
-  void Promise.allSettled(Array.from({ length: jobCount }, () => task.run()));
+  void Promise.allSettled(Array.from({ length: jobCount }, () => task.run({ database: { pool } })));
 }
 
 it('starts one job an interval while earlier jobs still run', async () => {
@@ -16,6 +18,18 @@ it('starts one job an interval while earlier jobs still run', async () => {
   await vi.advanceTimersByTimeAsync(60);
 
   expect(run).toHaveBeenCalledTimes(3);
+});
+
+it.each([
+  [{ idleCount: 1 }, 5],
+  [{ idleCount: 0, waitingCount: 2 }, 2],
+])('with a pool of %j starts only %i jobs in 10 intervals', async (poolFields, expectedCount) => {
+  const run = vi.fn();
+  startJobs(10, { run, minStartIntervalMs: 20 }, { ...IDLE_POOL, ...poolFields });
+
+  await vi.advanceTimersByTimeAsync(200);
+
+  expect(run).toHaveBeenCalledTimes(expectedCount);
 });
 
 it('starts the next job after one fails', async () => {

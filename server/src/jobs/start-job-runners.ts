@@ -9,6 +9,8 @@ import { throttleTask } from './throttle-task';
 
 /** A job mostly waits for the model, and holds no database connection while it does. */
 const CONCURRENCY_BY_RUNNER: Record<Task['runner'], number> = { interactive: 30, batch: 150 };
+/** Every new job wakes both runners, so without this each check-in costs an empty batch fetch. */
+const BATCH_REFETCH_DELAY = { durationMs: 250 };
 const HEARTBEAT_INTERVAL_MS = 5000;
 const RESTART_DELAY_MS = 1000;
 /** Lower runs first, so a scheduled job does not wait behind a batch. */
@@ -28,11 +30,15 @@ export function startJobRunners(
         : [],
     );
     const baseOptions = createRunnerOptions(dependencies, runnerTasks);
+    // One fetch serves all workers. Otherwise each idle worker scans the other runner's backlog.
+    const localQueue = {
+      size: concurrency,
+      refetchDelay: runnerName === 'batch' ? BATCH_REFETCH_DELAY : undefined,
+    };
     const options = {
       ...baseOptions,
       concurrency,
-      // One fetch serves all workers. Otherwise each idle worker scans the other runner's backlog.
-      preset: { worker: { ...baseOptions.preset?.worker, localQueue: { size: concurrency } } },
+      preset: { worker: { ...baseOptions.preset?.worker, localQueue } },
       parsedCronItems: parseCronItems(cronItems),
     };
     return superviseRunner(dependencies, options, stopController.signal);
