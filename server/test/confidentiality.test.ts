@@ -1,10 +1,17 @@
 import { createSecretKey, randomBytes, randomUUID } from 'node:crypto';
+import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
+import { buildEntry } from '@faith-journal/domain/test/build-entry';
 import { sql } from 'drizzle-orm';
 import { runOnce } from 'graphile-worker';
+import * as v from 'valibot';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { decryptJson } from '../src/database/encryption';
+import { generatedTextReports } from '../src/database/schema';
+import { runReadTransaction } from '../src/database/user-transaction';
 import { createRunnerOptions } from '../src/jobs/runner-options';
 import { enqueueJobs } from '../src/repositories/job-queue';
 import { verifyMasterKey } from '../src/repositories/users';
+import { FIXED_TEXTS } from './fake-text-model';
 import { buildPendingEntry, buildSavedVerse } from './support/build-records';
 import { createPopulatedUser } from './support/populate-account';
 import { listTablesContaining } from './support/test-database';
@@ -20,6 +27,33 @@ describe('the database', () => {
     await createPopulatedUser(server, SENTINEL);
 
     expect(await listTablesContaining(database.pool, SENTINEL)).toEqual([]);
+  });
+
+  it.each(['PHP 4:6-7', 'Philippians'])('holds no "%s" of an opened daily verse', async (text) => {
+    const { api, syncEpoch } = await createTestUser({ aiConsent: 'granted' });
+    const entry = buildEntry({ isModelEligible: true });
+    const textKey = { localDate: entry.localDate, ref: parseRefKey('PHP 4:6-7'), kind: 'story' };
+    await api.entries.create.mutate({ syncEpoch, entry });
+    await api.dailyVerses.ensure.mutate(textKey);
+    await api.generatedTexts.ensure.mutate(textKey);
+    await server.runJobs();
+    await api.generatedTexts.report.mutate(textKey);
+
+    await server.runJobs();
+
+    expect(await api.dailyVerses.ensure.mutate(textKey)).toMatchObject({ ref: textKey.ref });
+    expect(await listTablesContaining(database.pool, text)).toEqual([]);
+  });
+
+  it("holds a report's passage under the user's key", async () => {
+    const { id, textKey } = await createPopulatedUser(server);
+
+    const content = await runReadTransaction(database, id, async ({ connection, dataKey }) => {
+      const [report] = await connection.select().from(generatedTextReports);
+      return decryptJson(dataKey, report.encryptedContent, v.unknown());
+    });
+
+    expect(content).toEqual({ ref: textKey.ref, text: FIXED_TEXTS.prayer });
   });
 
   it('holds no session token', async () => {

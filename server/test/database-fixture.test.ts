@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
 import { runOnce } from 'graphile-worker';
 import * as v from 'valibot';
 import { describe, expect, inject, it, onTestFinished } from 'vitest';
@@ -76,7 +77,7 @@ describe('a database at format version 1', () => {
     const [report] = await connection.select().from(generatedTextReports);
 
     const records = {
-      reportedText: decryptJson(dataKey, report.encryptedText, v.string()),
+      report: decryptJson(dataKey, report.encryptedContent, v.unknown()),
       modelCallCounts: await connection.select().from(modelCallCounts),
       pushDevices: await connection.select().from(pushDevices),
       verseTexts: await listVerseTexts(connection, 'ESV'),
@@ -86,7 +87,7 @@ describe('a database at format version 1', () => {
     };
 
     expect(records).toMatchObject({
-      reportedText: expect.stringContaining('Lord, I am here.'),
+      report: { ref: parseRefKey('PSA 23:1'), text: expect.stringContaining('Lord, I am here.') },
       modelCallCounts: [{ utcDate: '2027-01-09', callCount: 4 }],
       pushDevices: [{ enabled: true }],
       verseTexts: [fixture.licensedText],

@@ -1,7 +1,9 @@
 import {
   createCipheriv,
   createDecipheriv,
+  createHmac,
   createSecretKey,
+  hkdfSync,
   randomBytes,
   type KeyObject,
 } from 'node:crypto';
@@ -39,6 +41,12 @@ export function decryptJson<Value>(
   schema: v.GenericSchema<unknown, Value>,
 ): Value {
   return v.parse(schema, JSON.parse(decryptBytes(key, encrypted).toString()));
+}
+
+/** Returns a keyed hash, by which a query finds an encrypted value without revealing it. */
+export function calculateBlindIndex(key: KeyObject, text: string): Buffer {
+  const indexKey = Buffer.from(hkdfSync('sha256', key, '', 'blind index', KEY_BYTES));
+  return createHmac('sha256', indexKey).update(text).digest();
 }
 
 export function generateEncryptedDataKey(masterKey: KeyObject): Buffer {

@@ -114,8 +114,8 @@ export const dailyVerses = pgTable(
     ...syncedColumns,
     localDate: date().notNull(),
     state: text().$type<JobState>().notNull(),
-    refKey: text(),
-    moodContext: smallint(),
+    /** Holds ref and moodContext. A passage chosen for a crisis would reveal the crisis. */
+    encryptedContent: bytea().notNull(),
     settingIndex: smallint().notNull(),
   },
   (table) => [
@@ -125,23 +125,24 @@ export const dailyVerses = pgTable(
   ],
 );
 
-const generatedTextKeyColumns = {
+const generatedTextColumns = {
   localDate: date().notNull(),
-  refKey: text().notNull(),
   kind: text().$type<GeneratedTextKind>().notNull(),
+  /** Holds ref and text. ref is often the daily verse of localDate. */
+  encryptedContent: bytea().notNull(),
 };
 
 export const generatedTexts = pgTable(
   'generated_texts',
   {
     ...syncedColumns,
-    ...generatedTextKeyColumns,
+    ...generatedTextColumns,
+    refHash: bytea().notNull(),
     state: text().$type<JobState>().notNull(),
-    encryptedText: bytea(),
     settingIndex: smallint().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.userId, table.localDate, table.refKey, table.kind] }),
+    primaryKey({ columns: [table.userId, table.localDate, table.refHash, table.kind] }),
     index().on(table.userId, table.syncVersion),
     createOwnerPolicy(table.userId),
   ],
@@ -152,8 +153,7 @@ export const generatedTextReports = pgTable(
   {
     ...ownerColumns,
     id: uuid().notNull().defaultRandom(),
-    ...generatedTextKeyColumns,
-    encryptedText: bytea().notNull(),
+    ...generatedTextColumns,
     reportedAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] }), createOwnerPolicy(table.userId)],

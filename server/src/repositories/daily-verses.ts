@@ -1,13 +1,16 @@
-import { formatRefKey } from '@faith-journal/domain/bible/verse-ref';
 import type { LocalDate } from '@faith-journal/domain/calendar/local-date';
-import type { DailyVerse } from '@faith-journal/domain/verses/daily-verse';
+import { DailyVerseSchema, type DailyVerse } from '@faith-journal/domain/verses/daily-verse';
 import { and, between, desc, eq, type SQL } from 'drizzle-orm';
+import * as v from 'valibot';
+import { decryptJson, encryptJson } from '../database/encryption';
 import { dailyVerses } from '../database/schema';
 import type { UserTransaction, WriteTransaction } from '../database/user-transaction';
-import { parseDailyVerseRow } from './verse-rows';
+import type { VersionRange } from './sync-state';
+
+const ContentSchema = v.pick(DailyVerseSchema, ['ref', 'moodContext']);
 
 async function selectDailyVerses(
-  { connection, user }: UserTransaction,
+  { connection, user, dataKey }: UserTransaction,
   filter: SQL,
 ): Promise<DailyVerse[]> {
   const rows = await connection
@@ -15,7 +18,12 @@ async function selectDailyVerses(
     .from(dailyVerses)
     .where(and(eq(dailyVerses.userId, user.id), filter))
     .orderBy(desc(dailyVerses.localDate));
-  return rows.map(parseDailyVerseRow);
+  return rows.map(({ localDate, state, settingIndex, encryptedContent }) => ({
+    localDate,
+    state,
+    settingIndex,
+    ...decryptJson(dataKey, encryptedContent, ContentSchema),
+  }));
 }
 
 export async function findDailyVerse(
@@ -35,13 +43,21 @@ export function listDailyVersesBetween(
   return selectDailyVerses(transaction, between(dailyVerses.localDate, startDate, endDate));
 }
 
+export function listChangedDailyVerses(
+  transaction: UserTransaction,
+  { firstVersion, lastVersion }: VersionRange,
+): Promise<DailyVerse[]> {
+  const isInRange = between(dailyVerses.syncVersion, firstVersion, lastVersion);
+  return selectDailyVerses(transaction, isInRange);
+}
+
 export async function upsertDailyVerse(
-  { connection, user, allocateSyncVersion }: WriteTransaction,
-  { localDate, ref, ...fields }: DailyVerse,
+  { connection, user, dataKey, allocateSyncVersion }: WriteTransaction,
+  { localDate, ref, moodContext, ...fields }: DailyVerse,
 ): Promise<void> {
   const columns = {
     ...fields,
-    refKey: ref && formatRefKey(ref),
+    encryptedContent: encryptJson(dataKey, { ref, moodContext }),
     syncVersion: allocateSyncVersion(),
   };
   await connection

@@ -1,46 +1,80 @@
+import type { KeyObject } from 'node:crypto';
 import { formatRefKey } from '@faith-journal/domain/bible/verse-ref';
-import type { GeneratedText, GeneratedTextKey } from '@faith-journal/domain/verses/generated-text';
-import { and, eq } from 'drizzle-orm';
-import { encryptJson } from '../database/encryption';
+import {
+  GeneratedTextSchema,
+  type GeneratedText,
+  type GeneratedTextKey,
+} from '@faith-journal/domain/verses/generated-text';
+import { and, between, eq, type SQL } from 'drizzle-orm';
+import * as v from 'valibot';
+import { calculateBlindIndex, decryptJson, encryptJson } from '../database/encryption';
 import { generatedTextReports, generatedTexts } from '../database/schema';
 import type { UserTransaction, WriteTransaction } from '../database/user-transaction';
-import { parseGeneratedTextRow } from './verse-rows';
+import type { VersionRange } from './sync-state';
 
-export async function findGeneratedText(
+const ContentSchema = v.pick(GeneratedTextSchema, ['ref', 'text']);
+
+/** Includes localDate, so that the rows of one passage on different dates cannot be linked. */
+function hashRef(dataKey: KeyObject, { localDate, ref }: GeneratedTextKey): Buffer {
+  return calculateBlindIndex(dataKey, `${localDate}/${formatRefKey(ref)}`);
+}
+
+async function selectGeneratedTexts(
   { connection, user, dataKey }: UserTransaction,
-  { localDate, ref, kind }: GeneratedTextKey,
-): Promise<GeneratedText | undefined> {
-  const [row] = await connection
+  filters: SQL[],
+): Promise<GeneratedText[]> {
+  const rows = await connection
     .select()
     .from(generatedTexts)
-    .where(
-      and(
-        eq(generatedTexts.userId, user.id),
-        eq(generatedTexts.localDate, localDate),
-        eq(generatedTexts.refKey, formatRefKey(ref)),
-        eq(generatedTexts.kind, kind),
-      ),
-    );
-  return row && parseGeneratedTextRow(row, dataKey);
+    .where(and(eq(generatedTexts.userId, user.id), ...filters));
+  return rows.map(({ localDate, kind, state, settingIndex, encryptedContent }) => ({
+    localDate,
+    kind,
+    state,
+    settingIndex,
+    ...decryptJson(dataKey, encryptedContent, ContentSchema),
+  }));
+}
+
+export async function findGeneratedText(
+  transaction: UserTransaction,
+  key: GeneratedTextKey,
+): Promise<GeneratedText | undefined> {
+  const [generatedText] = await selectGeneratedTexts(transaction, [
+    eq(generatedTexts.localDate, key.localDate),
+    eq(generatedTexts.refHash, hashRef(transaction.dataKey, key)),
+    eq(generatedTexts.kind, key.kind),
+  ]);
+  return generatedText;
+}
+
+export function listChangedGeneratedTexts(
+  transaction: UserTransaction,
+  { firstVersion, lastVersion }: VersionRange,
+): Promise<GeneratedText[]> {
+  const isInRange = between(generatedTexts.syncVersion, firstVersion, lastVersion);
+  return selectGeneratedTexts(transaction, [isInRange]);
 }
 
 export async function upsertGeneratedText(
   { connection, user, dataKey, allocateSyncVersion }: WriteTransaction,
-  { localDate, ref, kind, text, ...fields }: GeneratedText,
+  generatedText: GeneratedText,
 ): Promise<void> {
+  const { localDate, ref, kind, text, ...fields } = generatedText;
+  const refHash = hashRef(dataKey, generatedText);
   const columns = {
     ...fields,
-    encryptedText: text === null ? null : encryptJson(dataKey, text),
+    encryptedContent: encryptJson(dataKey, { ref, text }),
     syncVersion: allocateSyncVersion(),
   };
   await connection
     .insert(generatedTexts)
-    .values({ userId: user.id, localDate, refKey: formatRefKey(ref), kind, ...columns })
+    .values({ userId: user.id, localDate, refHash, kind, ...columns })
     .onConflictDoUpdate({
       target: [
         generatedTexts.userId,
         generatedTexts.localDate,
-        generatedTexts.refKey,
+        generatedTexts.refHash,
         generatedTexts.kind,
       ],
       set: columns,
@@ -55,9 +89,8 @@ export async function insertGeneratedTextReport(
   await connection.insert(generatedTextReports).values({
     userId: user.id,
     localDate,
-    refKey: formatRefKey(ref),
     kind,
-    encryptedText: encryptJson(dataKey, text),
+    encryptedContent: encryptJson(dataKey, { ref, text }),
     reportedAt,
   });
 }

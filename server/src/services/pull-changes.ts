@@ -4,10 +4,11 @@ import type { DailyVerse } from '@faith-journal/domain/verses/daily-verse';
 import type { GeneratedText } from '@faith-journal/domain/verses/generated-text';
 import type { SavedVerseRecord } from '@faith-journal/domain/verses/saved-verse';
 import type { UserTransaction } from '../database/user-transaction';
+import { listChangedDailyVerses } from '../repositories/daily-verses';
 import { listChangedEntries } from '../repositories/entries';
+import { listChangedGeneratedTexts } from '../repositories/generated-texts';
 import { listChangedSavedVerses } from '../repositories/saved-verses';
 import { getChangePage } from '../repositories/sync-state';
-import { listChangedDailyVerses, listChangedGeneratedTexts } from '../repositories/verse-rows';
 
 interface Changes {
   user: User;

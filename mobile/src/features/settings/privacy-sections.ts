@@ -28,13 +28,13 @@ export const PRIVACY_SECTIONS: readonly { title: string; rows: InfoRowProps[] }[
         icon: Server,
         label: 'On our server, encrypted',
         description:
-          'Your entries with their moods, feelings and verses, your notes, and what AI wrote for you. The server holds the key, so it can read them to sync your phones and find verses. No other account can.',
+          'Your entries with their moods, feelings and verses, your daily verses, your notes, and what AI wrote for you. The server holds the key, so it can read them to sync your phones and find verses. No other account can.',
       },
       {
         icon: CalendarRange,
         label: 'On our server, not encrypted',
         description:
-          'Your account ID, settings and time zone, when you wrote and last used the app, and whether each phone allows reminders. Also which verses you saved or studied, and each daily verse with the mood it was chosen for.',
+          'Your account ID, settings and time zone, when you wrote and last used the app, and whether each phone allows reminders. Also which verses you saved, and a verse you open, only while AI is writing about it.',
       },
     ],
   },

@@ -3,8 +3,7 @@ CREATE TABLE "daily_verses" (
 	"sync_version" bigint NOT NULL,
 	"local_date" date NOT NULL,
 	"state" text NOT NULL,
-	"ref_key" text,
-	"mood_context" smallint,
+	"encrypted_content" "bytea" NOT NULL,
 	"setting_index" smallint NOT NULL,
 	CONSTRAINT "daily_verses_user_id_local_date_pk" PRIMARY KEY("user_id","local_date")
 );
@@ -27,9 +26,8 @@ CREATE TABLE "generated_text_reports" (
 	"user_id" text NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"local_date" date NOT NULL,
-	"ref_key" text NOT NULL,
 	"kind" text NOT NULL,
-	"encrypted_text" "bytea" NOT NULL,
+	"encrypted_content" "bytea" NOT NULL,
 	"reported_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "generated_text_reports_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
@@ -39,12 +37,12 @@ CREATE TABLE "generated_texts" (
 	"user_id" text NOT NULL,
 	"sync_version" bigint NOT NULL,
 	"local_date" date NOT NULL,
-	"ref_key" text NOT NULL,
 	"kind" text NOT NULL,
+	"encrypted_content" "bytea" NOT NULL,
+	"ref_hash" "bytea" NOT NULL,
 	"state" text NOT NULL,
-	"encrypted_text" "bytea",
 	"setting_index" smallint NOT NULL,
-	CONSTRAINT "generated_texts_user_id_local_date_ref_key_kind_pk" PRIMARY KEY("user_id","local_date","ref_key","kind")
+	CONSTRAINT "generated_texts_user_id_local_date_ref_hash_kind_pk" PRIMARY KEY("user_id","local_date","ref_hash","kind")
 );
 --> statement-breakpoint
 ALTER TABLE "generated_texts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -56,6 +54,12 @@ CREATE TABLE "model_call_counts" (
 );
 --> statement-breakpoint
 ALTER TABLE "model_call_counts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "pending_revocations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"encrypted_grant" "bytea" NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "push_devices" (
 	"user_id" text NOT NULL,
 	"device_id" text NOT NULL,
@@ -154,4 +158,48 @@ CREATE POLICY "owner_only" ON "model_call_counts" AS PERMISSIVE FOR ALL TO publi
 CREATE POLICY "owner_only" ON "push_devices" AS PERMISSIVE FOR ALL TO public USING ("push_devices"."user_id" = current_setting('app.user_id'));--> statement-breakpoint
 CREATE POLICY "owner_only" ON "recommendations" AS PERMISSIVE FOR ALL TO public USING ("recommendations"."user_id" = current_setting('app.user_id'));--> statement-breakpoint
 CREATE POLICY "owner_only" ON "saved_verses" AS PERMISSIVE FOR ALL TO public USING ("saved_verses"."user_id" = current_setting('app.user_id'));--> statement-breakpoint
-CREATE POLICY "owner_only" ON "users" AS PERMISSIVE FOR ALL TO public USING ("users"."id" = current_setting('app.user_id'));
+CREATE POLICY "owner_only" ON "users" AS PERMISSIVE FOR ALL TO public USING ("users"."id" = current_setting('app.user_id'));--> statement-breakpoint
+-- Table owners bypass row-level security, so user transactions switch to this role.
+-- Roles are cluster-wide: another database on the same server may have created it.
+DO $$
+BEGIN
+  IF NOT EXISTS (SELECT FROM pg_roles WHERE rolname = 'journal_user') THEN
+    CREATE ROLE journal_user NOLOGIN;
+  END IF;
+EXCEPTION WHEN duplicate_object OR unique_violation THEN
+  RAISE NOTICE 'A concurrent migration created journal_user';
+END $$;
+--> statement-breakpoint
+-- An account that an administrator has already made a member needs no privilege to grant roles.
+DO $$
+BEGIN
+  SET LOCAL ROLE journal_user;
+  RESET ROLE;
+EXCEPTION WHEN insufficient_privilege THEN
+  GRANT journal_user TO CURRENT_USER;
+END $$;
+--> statement-breakpoint
+GRANT SELECT, INSERT, UPDATE, DELETE
+  ON entries, recommendations, saved_verses, daily_verses, generated_texts,
+    generated_text_reports, model_call_counts, push_devices
+  TO journal_user;
+--> statement-breakpoint
+GRANT SELECT, UPDATE ON users TO journal_user;
+--> statement-breakpoint
+GRANT SELECT ON sync_state TO journal_user;
+--> statement-breakpoint
+-- Lets journal_user enqueue jobs without access to the queue's tables.
+CREATE FUNCTION enqueue_jobs(task_name text, jobs json) RETURNS void
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = pg_catalog, pg_temp AS $$
+BEGIN
+  PERFORM graphile_worker.add_jobs(ARRAY(
+    SELECT ROW(task_name, job.payload, NULL, NULL, NULL, job.key, NULL, NULL)::graphile_worker.job_spec
+    FROM json_to_recordset(jobs) AS job(key text, payload json)
+  ));
+END $$;
+--> statement-breakpoint
+REVOKE ALL ON FUNCTION enqueue_jobs FROM PUBLIC;
+--> statement-breakpoint
+GRANT EXECUTE ON FUNCTION enqueue_jobs TO journal_user;
+--> statement-breakpoint
+INSERT INTO sync_state DEFAULT VALUES;
