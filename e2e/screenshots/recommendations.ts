@@ -47,7 +47,11 @@ test('other states', async ({ page, openApp, device, setModelFailing, captureScr
 
 test('in Entry Detail', async ({ page, openApp, captureScreen }) => {
   const recommendations = [
-    { ref: parseRefKey('1PE 5:7'), reason: 'You don’t have to carry the waiting alone.' },
+    {
+      ref: parseRefKey('1PE 5:7'),
+      reason: 'You don’t have to carry the waiting alone.',
+      isModelWritten: true as const,
+    },
   ];
   await openApp({
     entries: [buildEntry({ recommendations }), buildEntry({ text: 'An imported day.' })],

@@ -41,6 +41,7 @@ describe('recommendation job', () => {
     const recommendations = buildCandidates(FIXED_REF_KEYS).map(({ reason, ...ref }) => ({
       ref,
       reason,
+      isModelWritten: true,
     }));
     expect(await getEntry()).toEqual({ ...entry, recState: 'ready', recommendations });
   });
@@ -177,6 +178,16 @@ describe('validation of model output', () => {
 
     const matchedKeys = matchPassages(entry, [validCandidate]).map(({ ref }) => formatRefKey(ref));
     expect(await listRefKeys()).toEqual(['PSA 46:1', matchedKeys[0], matchedKeys[1]]);
+  });
+
+  it("omits isModelWritten from the matcher's passages", async () => {
+    const { getEntry } = await createUserWithPendingEntry();
+    recommendVerses.mockResolvedValue([validCandidate]);
+
+    await runJobs();
+
+    const flags = (await getEntry()).recommendations.map(({ isModelWritten }) => isModelWritten);
+    expect(flags).toEqual([true, undefined, undefined]);
   });
 });
 

@@ -10,5 +10,7 @@ export const REPEAT_WINDOW_DAYS = 14;
 export const RecommendationSchema = v.object({
   ref: VerseRefSchema,
   reason: createTextSchema(MAX_REASON_LENGTH),
+  /** Set by the server when reason came from the model, and absent for the matcher's. */
+  isModelWritten: v.optional(v.literal(true, 'must be true or absent')),
 });
 export type Recommendation = v.InferOutput<typeof RecommendationSchema>;

@@ -1,6 +1,5 @@
 import { formatRefKey } from '@faith-journal/domain/bible/verse-ref';
 import type { Entry } from '@faith-journal/domain/entries/entry';
-import { isModelWritten } from '@faith-journal/domain/passages/is-model-written';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
@@ -71,7 +70,7 @@ export function EntryVerses({ entry }: { entry: Entry }): ReactElement {
           </VerseCard>
         </EntranceView>
       ))}
-      {recommendations.some(isModelWritten) && (
+      {recommendations.some(({ isModelWritten }) => isModelWritten) && (
         <AppText variant="caption" color="textMuted" isCentered>
           Reasons written by AI. Scripture never is.
         </AppText>

@@ -5,7 +5,7 @@ export const MODEL_RECOMMENDATIONS = [
   { ref: parseRefKey('PHP 4:6-7'), reason: 'Peace in the middle of worry' },
   { ref: parseRefKey('PSA 34:18'), reason: 'God is near when your heart is heavy' },
   { ref: parseRefKey('MAT 11:28'), reason: 'Rest for when you are worn out' },
-];
+].map((recommendation) => ({ ...recommendation, isModelWritten: true }));
 
 export const MODEL_DAILY_REF = parseRefKey('ISA 41:10');
 

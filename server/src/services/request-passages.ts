@@ -56,7 +56,8 @@ export async function requestPassages(
 
 /** Returns no item when the reference does not exist or the reason exceeds its limit. */
 function parseCandidate({ reason, ...ref }: RecommendationCandidate): Recommendation[] {
-  const result = v.safeParse(RecommendationSchema, { ref, reason: reason.trim() });
+  const recommendation = { ref, reason: reason.trim(), isModelWritten: true };
+  const result = v.safeParse(RecommendationSchema, recommendation);
   return result.success ? [result.output] : [];
 }
 
