@@ -1,0 +1,1 @@
+export { default } from '../domain/vitest.config.mjs';
