@@ -62,7 +62,6 @@ function createProject(platform, otherPlatform, { watchPlugins, ...preset }) {
 export default {
   testTimeout: 60_000,
   maxWorkers: '100%',
-  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', 'android', iosPreset),
     createProject('android', 'ios', androidPreset),

@@ -18,6 +18,9 @@ export function removeRenderingOverhead() {
   // splits a render on a slow machine, and stops capturing a stack after 10,000 elements.
   performance.now = () => 0;
 
+  // Each new worklet captures a stack. Jest raises the limit to 100 frames; this is Node's default.
+  Error.stackTraceLimit = 10;
+
   // Each export is a getter that calls require(), which Jest resolves again on every read.
   const reactNative = jest.requireActual('react-native');
   for (const name of FREQUENT_EXPORT_NAMES) {
