@@ -3,6 +3,7 @@ import { fillCheckIn, getMoodPosition, pressButton, saveCheckIn } from '../harne
 import { expect, test } from '../harness/fixtures';
 
 const TEXT = 'I keep checking my phone and imagining the worst.';
+const MINUTE_MS = 60_000;
 const SAVE_VERSE_LABEL = /^Save .+ \d+:\d+/;
 
 test('acceptance check 2: shows three references with reasons after the first save', async ({
@@ -60,8 +61,11 @@ test('leaves the consent question unanswered after a double tap on Save', async 
   page,
   openApp,
 }) => {
+  await page.clock.install();
   await openApp();
   await fillCheckIn(page);
+  // With timers paused, a slow machine cannot delay the second tap past the screen's input delay.
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
 
   await page.getByRole('button', { name: 'Save', exact: true }).dblclick({ delay: 50 });
 

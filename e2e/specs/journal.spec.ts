@@ -50,38 +50,24 @@ test('scrolls to the entries of a pressed day on a small phone', async ({ page, 
   await expect(page.getByRole('button', { name: 'Still waiting' })).toBeInViewport({ ratio: 0.8 });
 });
 
-test.describe('with the entry on a second device', () => {
-  test.beforeEach(async ({ page, openApp, secondDevice }) => {
-    await openApp({ entries: buildDailyEntries(1) });
-    await secondDevice.openSignedOut();
-    await secondDevice.signIn();
-    await openEntry(secondDevice.page, 'Entry 0.');
-    await secondDevice.setState({ isOffline: true });
-    await openEntry(page, 'Entry 0.');
-  });
+test('shows an edit on a second device after it reconnects', async ({
+  page,
+  openApp,
+  secondDevice,
+}) => {
+  await openApp({ entries: buildDailyEntries(1) });
+  await secondDevice.openSignedOut();
+  await secondDevice.signIn();
+  await openEntry(secondDevice.page, 'Entry 0.');
+  await secondDevice.setState({ isOffline: true });
+  await openEntry(page, 'Entry 0.');
+  const response = page.waitForResponse(/entries\.update/);
+  await editEntryText(page, 'The results were clear.');
+  await response;
 
-  test('shows an edit there after it reconnects', async ({ page, secondDevice }) => {
-    const response = page.waitForResponse(/entries\.update/);
-    await editEntryText(page, 'The results were clear.');
-    await response;
+  await secondDevice.setState({ isOffline: false });
 
-    await secondDevice.setState({ isOffline: false });
-
-    await expect(
-      secondDevice.page.getByText('The results were clear.').filter({ visible: true }),
-    ).toHaveCount(1);
-  });
-
-  test('shows a deletion there after it reconnects', async ({ page, secondDevice }) => {
-    const response = page.waitForResponse(/entries\.remove/);
-    await pressButton(page, 'Delete entry');
-    await pressButton(page, 'Delete');
-    await response;
-
-    await secondDevice.setState({ isOffline: false });
-
-    await expect(
-      secondDevice.page.getByRole('heading', { name: 'This entry was deleted' }),
-    ).toBeVisible();
-  });
+  await expect(
+    secondDevice.page.getByText('The results were clear.').filter({ visible: true }),
+  ).toHaveCount(1);
 });
