@@ -22,14 +22,7 @@ test('offline', async ({ page, device, captureScreen }) => {
   await captureScreen('offline', { scrollTarget: page.getByRole('alert') });
 });
 
-test('after a session ends', async ({
-  page,
-  openApp,
-  device,
-  userId,
-  consoleMonitor,
-  captureScreen,
-}) => {
+test('after a session ends', async ({ page, openApp, device, userId, captureScreen }) => {
   await openApp();
   await device.setState({ userId: 'another-apple-account' });
   await page.getByText('Please sign in again').waitFor();
@@ -38,8 +31,6 @@ test('after a session ends', async ({
   await device.setState({ userId });
   await device.signIn();
   await openSettingsPage(page, 'Delete account');
-  // The server refuses the sign-out request of a deleted account, and the browser logs that.
-  consoleMonitor.allowMessage(/401.*auth\.signOut/);
   await confirmAccountDeletion(page);
   await page.getByText('Your account was deleted').waitFor();
   await captureScreen('account-deleted');
