@@ -20,12 +20,12 @@ const INVALID_REF_RESPONSE = buildMessageResponse(
 async function runRecommendationJob(
   responses: CannedResponse[],
   aiConsent: Settings['aiConsent'] = 'granted',
+  entry = buildPendingEntry(),
 ) {
   const { baseUrl, requests } = await startLocalHttpServer(responses);
   const adapter = createAnthropicTextModel({ apiKey: 'test-key', baseUrl });
   textModel.recommendVerses.mockImplementation(adapter.recommendVerses);
   const user = await createTestUser({ aiConsent });
-  const entry = buildPendingEntry();
   await user.api.entries.create.mutate({ syncEpoch: user.syncEpoch, entry });
   await runJobs();
   return { user, requests, entry: await user.api.entries.get.query({ id: entry.id }) };
@@ -56,6 +56,21 @@ describe('recommendation job with the real model adapter', () => {
     const requestText = JSON.stringify(requests[0]);
     const identifiers = [user.id, user.token, entry.id, entry.localDate, 'Chicago'];
     expect(identifiers.filter((identifier) => requestText.includes(identifier))).toEqual([]);
+  });
+
+  it.each([
+    ['self-harm', 'I want to kill myself.'],
+    ['abuse', 'My husband hit me again last night.'],
+  ])('sends no request for %s language', async (_description, text) => {
+    const entry = buildPendingEntry({ text });
+
+    const { requests } = await runRecommendationJob(
+      Array(2).fill(VALID_RESPONSE),
+      'granted',
+      entry,
+    );
+
+    expect(requests).toEqual([]);
   });
 
   it.each(['unset', 'declined'] as const)(

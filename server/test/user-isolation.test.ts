@@ -1,7 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { appRouter } from '../src/routers/app-router';
 import { buildEdit, buildEntryTombstone } from './support/build-records';
-import { setUpPopulatedUser, listUserTables } from './support/populate-account';
+import {
+  createPopulatedUser,
+  listUserTables,
+  setUpPopulatedUser,
+} from './support/populate-account';
 import { setUpTestServer } from './support/test-server';
 
 const server = await setUpTestServer();
@@ -74,31 +78,58 @@ async function callAsOtherUser(call) {
   });
 }
 
+async function setRowLevelSecurity(action: 'enable' | 'disable') {
+  const { rows } = await database.pool.query('select tablename from pg_policies');
+  for (const { tablename } of rows) {
+    await database.pool.query(`alter table ${tablename} ${action} row level security`);
+  }
+}
+
 it('has a call for every procedure that needs a session', () => {
   const testedPaths = [...PUBLIC_PATHS, ...Object.keys(CALLS_BY_PATH)];
 
   expect(testedPaths.sort()).toEqual(Object.keys(appRouter._def.procedures).sort());
 });
 
-describe.each(Object.entries(CALLS_BY_PATH))('%s', (_path, call) => {
-  it('requires a session', async () => {
-    await expect(call(anonymousApi, owner)).rejects.toMatchObject({
-      data: { code: 'UNAUTHORIZED' },
+it.each(Object.entries(CALLS_BY_PATH))('%s requires a session', async (_path, call) => {
+  await expect(call(anonymousApi, owner)).rejects.toMatchObject({
+    data: { code: 'UNAUTHORIZED' },
+  });
+});
+
+// Row-level security, which has its own tests, would hide a statement that lacks its user filter.
+describe('without row-level security', () => {
+  beforeAll(async () => {
+    await setRowLevelSecurity('disable');
+    return () => setRowLevelSecurity('enable');
+  });
+
+  describe.each(Object.entries(CALLS_BY_PATH))('%s', (_path, call) => {
+    it('returns nothing of another user', async () => {
+      const response = await callAsOtherUser(call);
+
+      expect(JSON.stringify({ response })).not.toMatch(new RegExp(`${SENTINEL}|${owner.id}`));
+    });
+
+    it('changes no row of another user', async () => {
+      const expectedRows = await dumpUserRows(owner.id);
+
+      await callAsOtherUser(call);
+
+      expect(await dumpUserRows(owner.id)).toEqual(expectedRows);
     });
   });
 
-  it('returns nothing of another user', async () => {
-    const response = await callAsOtherUser(call);
+  it('pulls no row of another user that has the same sync version', async () => {
+    const { pullChanges, entry, savedVerse, textKey } = await createPopulatedUser(server);
 
-    expect(JSON.stringify({ response })).not.toMatch(new RegExp(`${SENTINEL}|${owner.id}`));
-  });
-
-  it('changes no row of another user', async () => {
-    const expectedRows = await dumpUserRows(owner.id);
-
-    await callAsOtherUser(call);
-
-    expect(await dumpUserRows(owner.id)).toEqual(expectedRows);
+    expect(await pullChanges(0, 4)).toMatchObject({
+      entries: [entry],
+      savedVerses: [savedVerse],
+      dailyVerses: [{ localDate: entry.localDate }],
+      generatedTexts: [textKey],
+      remainingCount: 0,
+    });
   });
 });
 
