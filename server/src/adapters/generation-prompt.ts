@@ -70,7 +70,8 @@ quotation marks. Never write the passage out yourself, and do not rely on King J
 surrounding verses. Do not cite any other book, chapter or verse. A text that does is discarded.
 
 Answer with the text alone, in plain text, with each paragraph on one line. Use no Markdown or \
-list marks other than those in a layout above. Write numbers within a sentence as words.`;
+list marks other than those in a layout above. Write a chapter or verse number in digits, and any \
+other number within a sentence as words.`;
 
 export function buildGenerationSystemPrompt(kind: GeneratedTextKind): string {
   return [TASKS[kind], INPUT_AND_FORMAT_RULES, SHARED_PROMPT_RULES]
