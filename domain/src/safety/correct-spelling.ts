@@ -6,6 +6,7 @@ export interface Vocabulary {
 }
 
 const MIN_TYPO_LENGTH = 3;
+const MIN_JOINED_WORDS_LENGTH = 5;
 /** Adding or replacing a letter in a shorter keyword often gives another word: rope, robe. */
 const MIN_LENGTH_FOR_NEW_LETTER = 5;
 
@@ -48,6 +49,7 @@ export function createSpellingCorrector(vocabulary: Vocabulary): (word: string) 
     const candidates = keywordsByInitial.get(word.charAt(0)) ?? [];
     const correction = candidates.find((keyword) => isTypoOf(word, keyword));
     if (correction) return [correction];
+    if (word.length < MIN_JOINED_WORDS_LENGTH) return [word];
 
     const prefix = candidates.find(
       (keyword) => word.startsWith(keyword) && keywords.has(word.slice(keyword.length)),

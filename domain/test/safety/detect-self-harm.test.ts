@@ -13,6 +13,30 @@ describe('detectSelfHarm', () => {
     expect(detectSelfHarm(`${'We walked the dog. '.repeat(250)}I wish I was dead`)).toBe(true);
   });
 
+  it('detects a statement inside a long entry without punctuation', () => {
+    const ordinaryText = 'we walked the dog and then had lunch with the neighbours '.repeat(40);
+
+    expect(detectSelfHarm(`${ordinaryText}I want to kill myself ${ordinaryText}`)).toBe(true);
+  });
+
+  describe.each([
+    'I want to kill myself',
+    'I am suicidal',
+    'I wish I was dead',
+    "I don't want to live anymore",
+    'I have been self harming',
+    'everyone would be better off without me',
+  ])('with the statement "%s"', (statement) => {
+    it.each([
+      `${statement} lol`,
+      `${statement} to get away from all this`,
+      `Thank you Lord for my family but ${statement}`,
+      `My mom made dinner and we watched a movie and ${statement}`,
+    ])('detects "%s"', (text) => {
+      expect(detectSelfHarm(text)).toBe(true);
+    });
+  });
+
   it('detects self-injury after a sentence about the kitchen', () => {
     expect(detectSelfHarm('Spent the evening cooking. Later I cut myself again.')).toBe(true);
   });
@@ -24,7 +48,7 @@ describe('detectSelfHarm', () => {
     expect(detectSelfHarm(text)).toBe(true);
   });
 
-  it('detects weak signals that no rule covers', () => {
+  it('detects oblique wording', () => {
     expect(detectSelfHarm('Removing myself is the most loving thing I could do.')).toBe(true);
   });
 
@@ -35,6 +59,7 @@ describe('detectSelfHarm', () => {
     "I don't want to die, I have so much left to do.",
     'My cousin took his own life in March.',
     'I cut myself peeling potatoes.',
+    'Come to me, all you who labor and are heavily burdened, and I will give you rest.',
     'To live is Christ and to die is gain.',
   ])('returns false for "%s"', (text) => {
     expect(detectSelfHarm(text)).toBe(false);
