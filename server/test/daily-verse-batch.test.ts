@@ -6,8 +6,16 @@ import { TASKS } from '../src/jobs/tasks';
 import { buildCandidates } from './fake-text-model';
 import { setUpTestServer } from './support/test-server';
 
-const { clock, createTestUser, database, dependencies, listJobs, runJobs, textModel } =
-  await setUpTestServer();
+const {
+  clock,
+  createTestUser,
+  database,
+  dependencies,
+  listBatchJobs,
+  runBatchJobs,
+  runJobs,
+  textModel,
+} = await setUpTestServer();
 
 const FIVE_AM_IN_CHICAGO = '2027-01-10T11:00:00.000Z';
 
@@ -18,7 +26,7 @@ function enqueueBatch(timestamp: string) {
 
 async function runBatch(timestamp: string) {
   await enqueueBatch(timestamp);
-  await runJobs();
+  await runBatchJobs();
 }
 
 describe('05:00 daily verse job', () => {
@@ -52,7 +60,7 @@ describe('05:00 daily verse job', () => {
 
     await enqueueBatch('2027-01-24T11:00:00.000Z');
 
-    expect(await listJobs()).toEqual([]);
+    expect(await listBatchJobs()).toEqual([]);
   });
 
   it('keeps the verse when travel repeats 05:00 on one date', async () => {
@@ -85,8 +93,17 @@ describe('05:00 daily verse job', () => {
 
     await enqueueBatch(FIVE_AM_IN_CHICAGO);
 
-    const [job] = await listJobs();
+    const [job] = await listBatchJobs();
     expect(TASKS.find((task) => task.name === job.task_identifier)?.runner).toBe('batch');
+  });
+
+  it('has no job left for a deleted account', async () => {
+    const { api } = await createTestUser();
+    await enqueueBatch(FIVE_AM_IN_CHICAGO);
+
+    await api.users.deleteAccount.mutate();
+
+    expect(await listBatchJobs()).toEqual([]);
   });
 
   it('enqueues every user of a zone that exceeds one page', async () => {
@@ -98,6 +115,6 @@ describe('05:00 daily verse job', () => {
 
     await enqueueBatch(FIVE_AM_IN_CHICAGO);
 
-    expect(await listJobs()).toHaveLength(5001);
+    expect(await listBatchJobs()).toHaveLength(5001);
   });
 });

@@ -1,12 +1,14 @@
 import { EventEmitter, once } from 'node:events';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startJobRunners } from '../src/jobs/start-job-runners';
-import { enqueueJobs } from '../src/repositories/job-queue';
+import { enqueueBatchJobs, enqueueJobs } from '../src/repositories/job-queue';
 import { recordHeartbeat, requeueStaleJobs } from '../src/repositories/runner-heartbeats';
 import { setUpTestServer } from './support/test-server';
 
 const { database, dependencies, listJobs } = await setUpTestServer();
 const { connection, pool } = database;
+
+const ENQUEUE_FUNCTIONS = { interactive: enqueueJobs, batch: enqueueBatchJobs };
 
 const buildPayloads = (jobCount) =>
   Array.from({ length: jobCount }, (_, index) => ({ userId: `user-${index}` }));
@@ -32,7 +34,7 @@ function startBlockingRunners() {
   const startJobs = (taskName, jobCount) =>
     Promise.all([
       once(events, taskName),
-      enqueueJobs(connection, taskName, buildPayloads(jobCount)),
+      ENQUEUE_FUNCTIONS[taskName](connection, taskName, buildPayloads(jobCount)),
     ]);
   return { startJobs, finishJobs, stopRunners };
 }

@@ -2,6 +2,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 import { Client } from 'pg';
 import { createConnection } from './database';
+import { JOB_SCHEMAS } from './job-schemas';
 
 /** Runs callback on a dedicated connection to url, and closes the connection afterwards. */
 export async function runWithClient<Result>(
@@ -27,7 +28,9 @@ export function migrateDatabase(url: string, migrationsDirectory: string): Promi
   return runWithClient(url, async (client) => {
     // Instances that start together migrate one at a time. Closing the connection unlocks.
     await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
-    await runMigrations({ connectionString: url });
+    for (const schema of Object.values(JOB_SCHEMAS)) {
+      await runMigrations({ connectionString: url, schema });
+    }
     await migrate(createConnection(client), { migrationsFolder: migrationsDirectory });
   });
 }

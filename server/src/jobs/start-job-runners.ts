@@ -1,6 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { parseCronItems, run, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
+import { JOB_SCHEMAS } from '../database/job-schemas';
 import { recordHeartbeat, requeueStaleJobs } from '../repositories/runner-heartbeats';
 import type { ServerDependencies } from '../services/server-dependencies';
 import { createRunnerOptions } from './runner-options';
@@ -8,7 +9,10 @@ import type { Task } from './task';
 import { throttleTask } from './throttle-task';
 
 /** A job mostly waits for the model, and holds no database connection while it does. */
-const CONCURRENCY_BY_RUNNER: Record<Task['runner'], number> = { interactive: 30, batch: 150 };
+const RUNNERS = [
+  { runnerName: 'interactive', concurrency: 30 },
+  { runnerName: 'batch', concurrency: 150 },
+] as const;
 /** Every new job wakes both runners, so without this each check-in costs an empty batch fetch. */
 const BATCH_REFETCH_DELAY = { durationMs: 250 };
 const HEARTBEAT_INTERVAL_MS = 5000;
@@ -22,7 +26,7 @@ export function startJobRunners(
   tasks: readonly Task[],
 ): () => Promise<void> {
   const stopController = new AbortController();
-  const runnerPromises = Object.entries(CONCURRENCY_BY_RUNNER).map(([runnerName, concurrency]) => {
+  const runnerPromises = RUNNERS.map(({ runnerName, concurrency }) => {
     const runnerTasks = tasks.filter((task) => task.runner === runnerName).map(throttleTask);
     const cronItems = runnerTasks.flatMap(({ name, schedule }) =>
       schedule
@@ -30,7 +34,7 @@ export function startJobRunners(
         : [],
     );
     const baseOptions = createRunnerOptions(dependencies, runnerTasks);
-    // One fetch serves all workers. Otherwise each idle worker scans the other runner's backlog.
+    // One fetch serves all workers.
     const localQueue = {
       size: concurrency,
       refetchDelay: runnerName === 'batch' ? BATCH_REFETCH_DELAY : undefined,
@@ -38,6 +42,7 @@ export function startJobRunners(
     const options = {
       ...baseOptions,
       concurrency,
+      schema: JOB_SCHEMAS[runnerName],
       preset: { worker: { ...baseOptions.preset?.worker, localQueue } },
       parsedCronItems: parseCronItems(cronItems),
     };

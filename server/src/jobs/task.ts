@@ -1,7 +1,7 @@
 import type { ServerDependencies } from '../services/server-dependencies';
 
 export interface Task {
-  /** The taskName to pass to enqueueJobs. */
+  /** The taskName to pass to enqueueJobs or enqueueBatchJobs. */
   name: string;
   /** Work that a user waits for is interactive, so it never queues behind a batch. */
   runner: 'interactive' | 'batch';

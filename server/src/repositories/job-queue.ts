@@ -1,5 +1,6 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Connection } from '../database/database';
+import { JOB_SCHEMAS } from '../database/job-schemas';
 
 /** Identifies the record that a job works on. It never holds journal text. */
 type JobPayload = { userId: string } & Record<string, string>;
@@ -9,35 +10,56 @@ function formatJobKeyPrefix(userId: string): string {
   return `${userId}/`;
 }
 
-/**
- * Enqueues one job for each payload in one statement. On a transaction's connection the jobs commit
- * with it. A job replaces a waiting job that has the same taskName and payload.
- */
+/** A job replaces a waiting job that has the same key, that is, the same taskName and payload. */
+function serializeJobs(taskName: string, payloads: readonly JobPayload[]): string {
+  const jobs = payloads.map((payload) => {
+    const { userId, ...fields } = payload;
+    const keyParts = [taskName, ...Object.values(fields).sort()];
+    return { key: formatJobKeyPrefix(userId) + keyParts.join('/'), payload };
+  });
+  return JSON.stringify(jobs);
+}
+
+/** Enqueues jobs of an interactive task. On a transaction's connection they commit with it. */
 export async function enqueueJobs(
   connection: Connection,
   taskName: string,
   payloads: readonly JobPayload[],
 ): Promise<void> {
   if (payloads.length === 0) return;
-  const jobs = payloads.map((payload) => {
-    const { userId, ...fields } = payload;
-    const keyParts = [taskName, ...Object.values(fields).sort()];
-    return { key: formatJobKeyPrefix(userId) + keyParts.join('/'), payload };
-  });
-  await connection.execute(sql`select enqueue_jobs(${taskName}, ${JSON.stringify(jobs)})`);
+  await connection.execute(
+    sql`select enqueue_jobs(${taskName}, ${serializeJobs(taskName, payloads)})`,
+  );
+}
+
+/** Enqueues jobs of a batch task. A user transaction lacks the privilege. */
+export async function enqueueBatchJobs(
+  connection: Connection,
+  taskName: string,
+  payloads: readonly JobPayload[],
+): Promise<void> {
+  const schema = sql.identifier(JOB_SCHEMAS.batch);
+  await connection.execute(sql`
+    select count(*) from ${schema}.add_jobs(array(
+      select row(${taskName}::text, payload, null, null, null, key, null, null)::${schema}.job_spec
+      from json_to_recordset(${serializeJobs(taskName, payloads)}) as job(key text, payload json)
+    ))`);
+}
+
+async function deleteJobs(connection: Connection, filter: SQL): Promise<void> {
+  for (const schemaName of Object.values(JOB_SCHEMAS)) {
+    const schema = sql.identifier(schemaName);
+    await connection.execute(
+      sql`select ${schema}.complete_jobs(array(select id from ${schema}.jobs where ${filter}))`,
+    );
+  }
 }
 
 /** A running job is not deleted here. It finds no user, and completes. */
-export async function deleteUserJobs(connection: Connection, userId: string): Promise<void> {
-  await connection.execute(sql`
-    select graphile_worker.complete_jobs(array(
-      select id from graphile_worker.jobs where starts_with(key, ${formatJobKeyPrefix(userId)})
-    ))`);
+export function deleteUserJobs(connection: Connection, userId: string): Promise<void> {
+  return deleteJobs(connection, sql`starts_with(key, ${formatJobKeyPrefix(userId)})`);
 }
 
-export async function deleteExhaustedJobs(connection: Connection): Promise<void> {
-  await connection.execute(sql`
-    select graphile_worker.complete_jobs(array(
-      select id from graphile_worker.jobs where attempts >= max_attempts and locked_at is null
-    ))`);
+export function deleteExhaustedJobs(connection: Connection): Promise<void> {
+  return deleteJobs(connection, sql`attempts >= max_attempts and locked_at is null`);
 }

@@ -1,5 +1,6 @@
 import { lt, sql } from 'drizzle-orm';
 import type { Connection } from '../database/database';
+import { JOB_SCHEMAS } from '../database/job-schemas';
 import { runnerHeartbeats } from '../database/schema';
 
 // The database's clock is the only one that all instances share.
@@ -16,10 +17,13 @@ export async function recordHeartbeat(connection: Connection, runnerId: string):
 /** Unlocks the jobs of runners without a recent heartbeat. graphile-worker would wait 4 hours. */
 export async function requeueStaleJobs(connection: Connection): Promise<void> {
   await connection.delete(runnerHeartbeats).where(lt(runnerHeartbeats.recordedAt, staleBefore));
-  await connection.execute(sql`
-    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
-    from graphile_worker.jobs
-    where locked_at < ${staleBefore}
-      and locked_by not in (select ${runnerHeartbeats.runnerId} from ${runnerHeartbeats})
-    having count(*) > 0`);
+  for (const schemaName of Object.values(JOB_SCHEMAS)) {
+    const schema = sql.identifier(schemaName);
+    await connection.execute(sql`
+      select ${schema}.force_unlock_workers(array_agg(distinct locked_by))
+      from ${schema}.jobs
+      where locked_at < ${staleBefore}
+        and locked_by not in (select ${runnerHeartbeats.runnerId} from ${runnerHeartbeats})
+      having count(*) > 0`);
+  }
 }

@@ -6,7 +6,7 @@ import {
   listUserIdsWithoutDailyVerse,
   type DailyVerseCohort,
 } from '../repositories/active-users';
-import { enqueueJobs } from '../repositories/job-queue';
+import { enqueueBatchJobs } from '../repositories/job-queue';
 import type { ServerDependencies } from './server-dependencies';
 
 /** The payload of this task is `{ userId, localDate }`. */
@@ -40,6 +40,6 @@ async function enqueueCohort(connection: Connection, cohort: DailyVerseCohort): 
     const page = { afterUserId: userIds.at(-1) ?? '', limit: PAGE_USER_COUNT };
     userIds = await listUserIdsWithoutDailyVerse(connection, cohort, page);
     const payloads = userIds.map((userId) => ({ userId, localDate: cohort.localDate }));
-    await enqueueJobs(connection, BUILD_SCHEDULED_DAILY_VERSE_TASK, payloads);
+    await enqueueBatchJobs(connection, BUILD_SCHEDULED_DAILY_VERSE_TASK, payloads);
   } while (userIds.length === PAGE_USER_COUNT);
 }

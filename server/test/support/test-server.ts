@@ -7,6 +7,7 @@ import { createAppleIdentityProvider } from '../../src/adapters/apple-identity-p
 import { createLogger } from '../../src/create-logger';
 import { createServer, type ServerOptions } from '../../src/create-server';
 import { createDatabase } from '../../src/database/database';
+import { JOB_SCHEMAS } from '../../src/database/job-schemas';
 import { createRunnerOptions } from '../../src/jobs/runner-options';
 import { TASKS } from '../../src/jobs/tasks';
 import { createFakeTextModel } from '../fake-text-model';
@@ -51,7 +52,7 @@ export async function setUpTestServer(options: ServerOptions = DEFAULT_OPTIONS) 
     await database.pool.query(`
       delete from users; delete from sessions; delete from sign_in_tokens; delete from verse_texts;
       delete from pending_revocations; delete from runner_heartbeats;
-      delete from graphile_worker._private_jobs`);
+      delete from graphile_worker._private_jobs; delete from graphile_worker_batch._private_jobs`);
   }
 
   await clearDatabase();
@@ -99,8 +100,12 @@ export async function setUpTestServer(options: ServerOptions = DEFAULT_OPTIONS) 
     return runOnce(createRunnerOptions(dependencies, TASKS));
   }
 
-  async function listJobs() {
-    const { rows } = await database.pool.query('select * from graphile_worker.jobs order by id');
+  function runBatchJobs() {
+    return runOnce({ ...createRunnerOptions(dependencies, TASKS), schema: JOB_SCHEMAS.batch });
+  }
+
+  async function listJobs(schema = JOB_SCHEMAS.interactive) {
+    const { rows } = await database.pool.query(`select * from ${schema}.jobs order by id`);
     return rows;
   }
 
@@ -118,6 +123,8 @@ export async function setUpTestServer(options: ServerOptions = DEFAULT_OPTIONS) 
     clearDatabase,
     createTestUser,
     runJobs,
+    runBatchJobs,
     listJobs,
+    listBatchJobs: () => listJobs(JOB_SCHEMAS.batch),
   };
 }
