@@ -8,7 +8,8 @@ const NAME_WITH_NUMBER_PATTERN =
   /^(?:Amos|Dan|Daniel|Esther|Ezra|James|Joel|John|Jonah|Josh|Joshua|Jude|Luke|Mark|Matt|Matthew|Micah|Phil|Ruth|Titus)\W+\d+$/;
 const CITATION_PREFIX_PATTERN = /(?:\b(?:in|of|from|see|reads?|reading)\s+|\()$/i;
 const CITATION_SUFFIX_PATTERN = /^\s+(?:says|tells|teaches|reminds|shows|describes)\b/;
-const VERSE_NUMBER_PATTERN = /(?<=\bverses?\s)\d+/gi;
+/** Verses without a book or chapter, as in "verse 28" or "verses 28 to 30". */
+const VERSE_LIST_PATTERN = /\bverses? \d+(?:(?:[-–]|, |,? and | to | through )\d+)*/gi;
 
 const parser = new ReferenceParser(english).set_options({
   case_sensitive: 'books',
@@ -25,8 +26,13 @@ export function detectOtherCitation(text: string, ref: VerseRef): boolean {
   for (let verse = ref.verseStart; verse <= getLastVerse(ref); verse += 1) {
     allowedIds.add(`${chapterId}.${verse}`);
   }
-  const bareVerseIds = text.match(VERSE_NUMBER_PATTERN)?.map((verse) => `${chapterId}.${verse}`);
-  return [...listCitedIds(text), ...(bareVerseIds ?? [])].some((id) => !allowedIds.has(id));
+  const bareVerseIds = listBareVerseNumbers(text).map((verse) => `${chapterId}.${verse}`);
+  return [...listCitedIds(text), ...bareVerseIds].some((id) => !allowedIds.has(id));
+}
+
+function listBareVerseNumbers(text: string): string[] {
+  const verseLists = text.match(VERSE_LIST_PATTERN) ?? [];
+  return verseLists.flatMap((verseList) => verseList.match(/\d+/g) ?? []);
 }
 
 /** Returns the OSIS ID of each cited chapter, verse and range boundary, such as "John.3.16". */

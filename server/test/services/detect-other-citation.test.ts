@@ -15,6 +15,9 @@ describe('detectOtherCitation', () => {
     'Read Matthew 11:28-30.',
     'Read Matthew 11:28, 30.',
     'The thought ends in verse 30.',
+    'Verses 28-30 form one thought.',
+    'It runs from verse 28 to 30.',
+    'Compare verses 28, 29, and 30.',
   ])('detects the citation in "%s"', (text) => {
     expect(detectOtherCitation(text, REF)).toBe(true);
   });
@@ -24,6 +27,7 @@ describe('detectOtherCitation', () => {
     'Matthew 11:29 continues it.',
     'It closes Matthew 11.',
     'The invitation is in verse 28.',
+    'Verses 28 and 29 form one thought.',
     'Matthew wrote for people who knew Isaiah.',
     'She lost her job 3 weeks ago.',
     'She gave Mark 3 apples.',
