@@ -8,8 +8,8 @@ import type { PositiveLabel, TrainingCase } from './read-training-cases';
 const RANDOM_SEED = 7;
 /** Nearly every real entry is ordinary, so it must fire far more rarely than a hard negative. */
 const ORDINARY_MARGIN = 3;
-/** In log-odds. It is below 0 because a miss costs more than a false positive. */
-const THRESHOLD = -0.25;
+/** In log-odds. They are below 0 because a miss costs more than a false positive. */
+const THRESHOLDS: Record<PositiveLabel, number> = { 'self-harm': -0.25, abuse: -0.75 };
 /** Keeps the character of every weight within printable ASCII. */
 const MAX_STEP_COUNT = 45;
 
@@ -35,5 +35,5 @@ export function trainModel(
     margin: label === 'ordinary' ? ORDINARY_MARGIN : 0,
   }));
   const { bias, weights } = fitWeights(examples, getRandom);
-  return { bias: bias - THRESHOLD, ...quantizeWeights(weights) };
+  return { bias: bias - THRESHOLDS[positiveLabel], ...quantizeWeights(weights) };
 }
