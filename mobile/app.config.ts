@@ -76,6 +76,7 @@ const config: ExpoConfig = {
     'expo-apple-authentication',
     'expo-localization',
     'expo-secure-store',
+    '@faith-journal/mobile/plugins/without-dev-client.ts',
     [
       '@faith-journal/mobile/plugins/with-android-accent-color.ts',
       { light: lightColors.primary, dark: darkColors.primary },

@@ -6,6 +6,8 @@ import productionConfig from '../app.config';
 const config: ExpoConfig = {
   ...productionConfig,
   platforms: ['ios', 'android', 'web'],
+  // First, so that it runs before the production config disables it.
+  plugins: ['expo-dev-client', ...(productionConfig.plugins ?? [])],
   ios: {
     ...productionConfig.ios,
     infoPlist: {
