@@ -4,6 +4,7 @@ import { AppText, MAX_FONT_SCALES } from './app-text';
 import { Button } from './button';
 import { createStylesHook, ThemeContext, THEMES } from './theme';
 import { radius, spacing } from './tokens';
+import { useLargeText } from './use-large-text';
 
 export interface SnackbarProps {
   message: string;
@@ -13,9 +14,10 @@ export interface SnackbarProps {
 /** Dark in both themes. */
 export function Snackbar({ message, action }: SnackbarProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useLargeText();
   return (
     <ThemeContext value={THEMES.dark}>
-      <View style={styles.snackbar}>
+      <View style={[styles.snackbar, isLargeText && styles.wrapped]}>
         <AppText maxFontSizeMultiplier={MAX_FONT_SCALES.label} style={styles.message}>
           {message}
         </AppText>
@@ -30,7 +32,6 @@ export function Snackbar({ message, action }: SnackbarProps): ReactElement {
 const useStyles = createStylesHook(({ colors, scheme }) => ({
   snackbar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     padding: spacing.xs,
@@ -38,5 +39,6 @@ const useStyles = createStylesHook(({ colors, scheme }) => ({
     backgroundColor: scheme === 'light' ? colors.text : colors.primarySoft,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
+  wrapped: { flexWrap: 'wrap' },
   message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: 10 },
 }));
