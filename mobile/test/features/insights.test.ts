@@ -53,6 +53,15 @@ describe('summary', () => {
     expect(screen.getAllByTestId('mood-point')).toHaveLength(expectedCount);
   });
 
+  it.each([
+    ['7 days', '2027-01-03'],
+    ['30 days', '2027-01-02'],
+  ])('opens on "%s" when the oldest entry is dated %s', async (rangeLabel, localDate) => {
+    await openInsights([buildEntry({ localDate })]);
+
+    expect(screen.getByRole('tab', { name: rangeLabel })).toBeSelected();
+  });
+
   it('shows the change from the period before', async () => {
     await openInsights([...WEEK_ENTRIES, buildEntry({ localDate: '2026-12-01', mood: 3 })]);
 
@@ -92,7 +101,7 @@ describe('daily mood chart', () => {
   });
 
   it('uses its visible finding as its screen-reader label', async () => {
-    const finding = 'You checked in on 4 of the last 30 days.';
+    const finding = 'You checked in on 4 of the last 7 days.';
 
     await openInsights(WEEK_ENTRIES);
 
