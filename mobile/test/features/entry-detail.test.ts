@@ -117,6 +117,17 @@ describe('sync notices', () => {
     expect(screen.queryByText('Waiting to sync')).toBeNull();
   });
 
+  it('shows one connection notice for an entry written offline', async () => {
+    const app = await renderApp({ user: { aiConsent: 'granted' } });
+    app.network.setOffline(true);
+    await saveCheckIn('At the cabin');
+    await pressControl('Done');
+
+    await pressControl(/At the cabin/);
+
+    expect(screen.getAllByText(/^(Waiting to sync|Verses will appear)/)).toHaveLength(1);
+  });
+
   it('shows why the server rejected an edit', async () => {
     const app = await openEntry();
     app.server.rejectEntryText('Refused');

@@ -40,10 +40,12 @@ export function EntryNotices({ entry }: { entry: Entry }): ReactElement {
   const { isQueued, rejectionReason, isConflictCopy, hasDraft } = useEntryStatus(entry);
   // While sync works, the upload ends too soon for a notice to be read.
   const isSyncDelayed = useSyncFailure() !== null && isQueued && rejectionReason === null;
+  // EntryVerses shows its own connection notice until the verses are ready.
+  const isSyncNoticeVisible = isSyncDelayed && entry.recState === 'ready';
   const openEditor = (): void => navigation.navigate('CheckIn', { entryId: entry.id });
   return (
     <>
-      {isSyncDelayed && (
+      {isSyncNoticeVisible && (
         <Notice
           icon={CloudUpload}
           title="Waiting to sync"
