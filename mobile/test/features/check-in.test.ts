@@ -115,6 +115,15 @@ describe('text step', () => {
     expect(screen.getByText(chooseWritingPrompt(3, '2027-01-09', 1))).toBeOnTheScreen();
   });
 
+  it('asks about an earlier date in the past tense', async () => {
+    await openCheckIn();
+    await enterText('Date', '2027-01-07');
+
+    await continueToTextStep();
+
+    expect(screen.getByRole('heading', { name: 'How was that day?' })).toBeOnTheScreen();
+  });
+
   it('shows no counter far from the limit', async () => {
     await renderApp();
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { StepTitle } from '../../components/step-title';
 import type { Draft } from '../../state/use-drafts';
+import { useToday } from '../../state/use-local-time';
 import { EntranceView } from '../../ui/entrance-view';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { spacing } from '../../ui/tokens';
@@ -42,6 +43,7 @@ export function TextStep({
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isLargeText = useLargeText();
   const isSmallWindow = useSmallWindow();
+  const isToday = draft.localDate === useToday();
   const [skipCount, setSkipCount] = useState(0);
   const prompt = chooseWritingPrompt(draft.mood, draft.localDate, skipCount);
   const isHeightLimited = isKeyboardVisible
@@ -63,7 +65,7 @@ export function TextStep({
       contentStyle={styles.content}
     >
       <View style={isKeyboardVisible && styles.hidden}>
-        <StepTitle title="What’s on your heart?" />
+        <StepTitle title={isToday ? 'What’s on your heart?' : 'How was that day?'} />
         <DraftSummary draft={draft} onPress={onChangeMood} />
       </View>
       <WritingInput
