@@ -41,6 +41,17 @@ describe('setting', () => {
     expect(screen.getByRole('switch', { name })).toBeOnTheScreen();
   });
 
+  it('warns that signing out turns the lock off', async () => {
+    const app = await renderAppWithLock({ isAuthenticated: true });
+    await pressControl('Settings');
+
+    await pressControl('Sign out');
+
+    expect(app.dialogs.requestConfirmation).toHaveBeenCalledWith(
+      expect.objectContaining({ message: expect.stringContaining('turns off the journal lock') }),
+    );
+  });
+
   it('explains that the phone has no screen lock', async () => {
     await openSettings(null);
 

@@ -5,11 +5,13 @@ import { useAccount } from '../../state/account-context';
 import { useDependencies } from '../../state/dependencies-context';
 import { useSession } from '../../state/session-context';
 import { hasUnsyncedData } from '../../state/sync-status';
+import { useDevicePreferences } from '../../state/use-settings';
 import { LinkRow } from '../../ui/link-row';
 
 const CONFIRMATION: ConfirmationRequest = {
   title: 'Sign out?',
-  message: 'Your journal is removed from this phone. It will be here again when you sign back in.',
+  message:
+    'Your journal will be removed from this phone until you sign back in. It stays safe in your account.',
   confirmLabel: 'Sign out',
   cancelLabel: 'Cancel',
   isDestructive: false,
@@ -24,14 +26,19 @@ const UNSYNCED_DATA_WARNING: ConfirmationRequest = {
   isDestructive: true,
 };
 
+/** isAppLockEnabled is erased with the account's store. */
+const LOCK_NOTICE = 'Signing out also turns off the journal lock.';
+
 export function SignOutRow(): ReactElement {
   const account = useAccount();
   const session = useSession();
   const { dialogs } = useDependencies();
+  const { isAppLockEnabled } = useDevicePreferences();
 
   async function confirmSignOut(): Promise<void> {
     const request = hasUnsyncedData(account) ? UNSYNCED_DATA_WARNING : CONFIRMATION;
-    if (await dialogs.requestConfirmation(request)) await session.signOut();
+    const message = isAppLockEnabled ? `${request.message} ${LOCK_NOTICE}` : request.message;
+    if (await dialogs.requestConfirmation({ ...request, message })) await session.signOut();
   }
 
   return <LinkRow icon={LogOut} label="Sign out" onPress={() => void confirmSignOut()} />;
