@@ -1,4 +1,3 @@
-import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
 import { LocalDateSchema } from '@faith-journal/domain/calendar/local-date';
 import { GENERATED_TEXT_KINDS } from '@faith-journal/domain/verses/generated-text';
 import * as v from 'valibot';
@@ -9,7 +8,10 @@ import type { Task } from './task';
 const PayloadSchema = v.object({
   userId: v.string(),
   localDate: LocalDateSchema,
-  refKey: v.string(),
+  refHash: v.pipe(
+    v.string(),
+    v.transform((hex) => Buffer.from(hex, 'hex')),
+  ),
   kind: v.picklist(GENERATED_TEXT_KINDS),
 });
 
@@ -17,7 +19,7 @@ export const generateTextTask: Task = {
   name: GENERATE_TEXT_TASK,
   runner: 'interactive',
   run(dependencies, payload) {
-    const { userId, localDate, refKey, kind } = v.parse(PayloadSchema, payload);
-    return buildGeneratedText(dependencies, userId, { localDate, ref: parseRefKey(refKey), kind });
+    const { userId, ...key } = v.parse(PayloadSchema, payload);
+    return buildGeneratedText(dependencies, userId, key);
   },
 };

@@ -14,8 +14,10 @@ import type { VersionRange } from './sync-state';
 
 const ContentSchema = v.pick(GeneratedTextSchema, ['ref', 'text']);
 
+export type HashedTextKey = Omit<GeneratedTextKey, 'ref'> & { refHash: Buffer };
+
 /** Includes localDate, so that the rows of one passage on different dates cannot be linked. */
-function hashRef(dataKey: KeyObject, { localDate, ref }: GeneratedTextKey): Buffer {
+export function hashRef(dataKey: KeyObject, { localDate, ref }: GeneratedTextKey): Buffer {
   return calculateBlindIndex(dataKey, `${localDate}/${formatRefKey(ref)}`);
 }
 
@@ -36,13 +38,21 @@ async function selectGeneratedTexts(
   }));
 }
 
-export async function findGeneratedText(
+export function findGeneratedText(
   transaction: UserTransaction,
   key: GeneratedTextKey,
 ): Promise<GeneratedText | undefined> {
+  const refHash = hashRef(transaction.dataKey, key);
+  return findGeneratedTextByHash(transaction, { ...key, refHash });
+}
+
+export async function findGeneratedTextByHash(
+  transaction: UserTransaction,
+  key: HashedTextKey,
+): Promise<GeneratedText | undefined> {
   const [generatedText] = await selectGeneratedTexts(transaction, [
     eq(generatedTexts.localDate, key.localDate),
-    eq(generatedTexts.refHash, hashRef(transaction.dataKey, key)),
+    eq(generatedTexts.refHash, key.refHash),
     eq(generatedTexts.kind, key.kind),
   ]);
   return generatedText;

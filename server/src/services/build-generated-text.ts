@@ -1,7 +1,10 @@
-import type { GeneratedTextKey } from '@faith-journal/domain/verses/generated-text';
 import { runReadTransaction, runWriteTransaction } from '../database/user-transaction';
 import type { GenerationRequest } from '../ports/text-model';
-import { findGeneratedText, upsertGeneratedText } from '../repositories/generated-texts';
+import {
+  findGeneratedTextByHash,
+  upsertGeneratedText,
+  type HashedTextKey,
+} from '../repositories/generated-texts';
 import { createModelCaller, MAX_MODEL_ATTEMPT_COUNT, type ModelCaller } from './model-caller';
 import { listWeekEntries } from './recent-entries';
 import type { ServerDependencies } from './server-dependencies';
@@ -11,11 +14,14 @@ import { isValidGeneratedText } from './validate-generated-text';
 export async function buildGeneratedText(
   dependencies: ServerDependencies,
   userId: string,
-  key: GeneratedTextKey,
+  key: HashedTextKey,
 ): Promise<void> {
   const { database } = dependencies;
   const [storedText, weekEntries] = await runReadTransaction(database, userId, (transaction) =>
-    Promise.all([findGeneratedText(transaction, key), listWeekEntries(transaction, key.localDate)]),
+    Promise.all([
+      findGeneratedTextByHash(transaction, key),
+      listWeekEntries(transaction, key.localDate),
+    ]),
   );
   if (storedText?.state !== 'pending') return;
 
@@ -30,7 +36,7 @@ export async function buildGeneratedText(
   });
 
   await runWriteTransaction(database, userId, async (transaction) => {
-    const currentText = await findGeneratedText(transaction, key);
+    const currentText = await findGeneratedTextByHash(transaction, key);
     if (currentText?.state !== 'pending') return;
     const state = text === null ? 'failed' : 'ready';
     await upsertGeneratedText(transaction, { ...currentText, state, text });

@@ -1,9 +1,9 @@
-import { formatRefKey } from '@faith-journal/domain/bible/verse-ref';
 import type { GeneratedText, GeneratedTextKey } from '@faith-journal/domain/verses/generated-text';
 import type { UserTransaction, WriteTransaction } from '../database/user-transaction';
 import { findDailyVerse } from '../repositories/daily-verses';
 import {
   findGeneratedText,
+  hashRef,
   insertGeneratedTextReport,
   upsertGeneratedText,
 } from '../repositories/generated-texts';
@@ -12,7 +12,7 @@ import { ApiError } from './api-error';
 import { hasAiConsent } from './model-caller';
 import { calculateUserSettingIndex } from './setting-index';
 
-/** The payload of this task is `{ userId, localDate, refKey, kind }`. */
+/** The payload of this task is `{ userId, localDate, refHash, kind }`. */
 export const GENERATE_TEXT_TASK = 'generateText';
 
 /** Returns the row of key. The user's row lock lets only one of concurrent calls create it. */
@@ -75,11 +75,12 @@ async function startGeneration(
   transaction: WriteTransaction,
   fields: Omit<GeneratedText, 'state' | 'text'>,
 ): Promise<GeneratedText> {
-  const { localDate, ref, kind } = fields;
+  const { localDate, kind } = fields;
+  const refHash = hashRef(transaction.dataKey, fields).toString('hex');
   const pendingText: GeneratedText = { ...fields, state: 'pending', text: null };
   await upsertGeneratedText(transaction, pendingText);
   await enqueueJobs(transaction.connection, GENERATE_TEXT_TASK, [
-    { userId: transaction.user.id, localDate, refKey: formatRefKey(ref), kind },
+    { userId: transaction.user.id, localDate, refHash, kind },
   ]);
   return pendingText;
 }

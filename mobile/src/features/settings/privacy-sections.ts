@@ -34,7 +34,7 @@ export const PRIVACY_SECTIONS: readonly { title: string; rows: InfoRowProps[] }[
         icon: CalendarRange,
         label: 'On our server, not encrypted',
         description:
-          'Your account ID, settings and time zone, when you wrote and last used the app, and whether each phone allows reminders. Also which verses you saved, and a verse you open, only while AI is writing about it.',
+          'Your account ID, settings and time zone, when you wrote and last used the app, and whether each phone allows reminders. Also which verses you saved, and on which days you opened a story, study or prayer.',
       },
     ],
   },
