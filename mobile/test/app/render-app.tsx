@@ -1,6 +1,7 @@
 import type { Entry } from '@faith-journal/domain/entries/entry';
 import type { User } from '@faith-journal/domain/users/user';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { createApp } from '../../src/create-app';
 import { createFakeDataPorts } from '../fakes/data-ports';
@@ -15,6 +16,8 @@ const SYSTEM_TIME_MS = Date.parse('2031-07-15T03:00:00Z');
 
 setUpTests();
 removeRenderingOverhead();
+// Jest's default fontScale is 2, which selects the large-text layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 beforeEach(() => {
   jest.useFakeTimers({ now: SYSTEM_TIME_MS, doNotFake: ['nextTick', 'queueMicrotask'] });
