@@ -93,3 +93,12 @@ div:has(+ input[role='switch']) {
 div:has(+ input[role='switch']:checked) {
   translate: 20px;
 }
+
+/*
+ * A covered stack screen keeps its layout, as on a phone. Under the navigator's "display: none",
+ * FlashList measures every row as 0 pixels high and mounts thousands of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
