@@ -72,7 +72,7 @@ describe('createModelRecommender', () => {
     });
 
     expect(await recommend(reflection)).toEqual([
-      { ref: parseRefKey('PSA 23:4'), reason: 'A reason.' },
+      { ref: parseRefKey('PSA 23:4'), reason: 'A reason.', isModelWritten: true },
     ]);
   });
 

@@ -65,7 +65,7 @@ export function describeDailyMoods({ dailyMoods, days }: Insights): string {
   );
   if (trend === null) return `You checked in on ${dailyMoods.length} of the last ${days} days.`;
   if (trend >= MIN_MOOD_DIFFERENCE) return `Your mood has lifted over the last ${days} days.`;
-  if (trend <= -MIN_MOOD_DIFFERENCE) return 'Your recent days have felt heavier than those before.';
+  if (trend <= -MIN_MOOD_DIFFERENCE) return 'This period has felt heavier toward its end.';
 
   const moods = dailyMoods.map((day) => day.averageMood);
   return Math.max(...moods) - Math.min(...moods) <= MAX_STEADY_MOOD_SPREAD

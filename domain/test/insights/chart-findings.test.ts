@@ -16,7 +16,7 @@ describe('describeDailyMoods', () => {
     [[2, 9], 'You checked in on 2 of the last 7 days.'],
     [[2, 3, 7, 8, 9], 'You checked in on 5 of the last 7 days.'],
     [[2, 3, 4, 6, 7, 8], 'Your mood has lifted over the last 7 days.'],
-    [[8, 7, 6, 4, 3, 2], 'Your recent days have felt heavier than those before.'],
+    [[8, 7, 6, 4, 3, 2], 'This period has felt heavier toward its end.'],
     [[5, 6, 5, 5, 6, 5], 'Your mood has stayed much the same over the last 7 days.'],
     [[5, 5, 5, 5, 5, 10], 'Your mood has had its ups and downs over the last 7 days.'],
   ])('describes %j as "%s"', (moods, expected) => {

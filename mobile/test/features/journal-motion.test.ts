@@ -82,3 +82,27 @@ it('does not animate rows that return after a search', async () => {
 
   expect(motion).toEqual({ hasFade: false, hasMovement: false, hasStagger: false });
 });
+
+it.each([
+  [true, 'fade'],
+  [false, undefined],
+])(
+  'with reduce motion %s, gives the native stack the animation %s',
+  async (isEnabled, expected) => {
+    await startApp({ isReduceMotionEnabled: isEnabled });
+
+    await pressControl('Settings');
+
+    expect(screen.UNSAFE_getAllByType('RNSScreen').at(-1).props.stackAnimation).toBe(expected);
+  },
+);
+
+it.each([true, false])('shifts tabs only when reduce motion (%s) is off', async (isEnabled) => {
+  await startApp({ isReduceMotionEnabled: isEnabled });
+
+  const shiftingViews = screen
+    .UNSAFE_getAllByType('View')
+    .filter(({ props }) => props.style?.transform?.some((item) => 'translateX' in item));
+
+  expect(shiftingViews).toHaveLength(isEnabled ? 0 : 1);
+});

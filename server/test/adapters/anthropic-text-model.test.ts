@@ -154,6 +154,14 @@ describe('generateText', () => {
     });
   });
 
+  it('asks for diverse characters in a story', async () => {
+    const { model, server } = await createTestModel(buildMessageResponse(FIXED_TEXTS.story));
+
+    await model.generateText(request);
+
+    expect(JSON.stringify(server.requests[0].body)).toContain('diverse characters');
+  });
+
   it.each(['story', 'study', 'prayer'] as const)(
     'sends the crisis rules for a %s',
     async (kind) => {
