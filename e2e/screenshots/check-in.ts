@@ -44,6 +44,7 @@ test('text and dictation', async ({ page, openApp, device, captureScreen }) => {
 
   await device.setState({ microphonePermission: 'denied' });
   await pressButton(page, 'Dictate');
+  await page.getByText('Allow in Settings').waitFor();
   await captureScreen('microphone-denied');
 
   await page.getByLabel('Journal entry').fill(TEXT.repeat(43));

@@ -72,7 +72,7 @@ export function EntryVerses({ entry }: { entry: Entry }): ReactElement {
       ))}
       {recommendations.some(({ isModelWritten }) => isModelWritten) && (
         <AppText variant="caption" color="textMuted" isCentered>
-          Reasons written by AI. Scripture never is.
+          Reasons written by AI. The verses come from the Bible itself.
         </AppText>
       )}
     </View>

@@ -177,6 +177,16 @@ it('shows the settings tip after a refusal that Android reports as undetermined'
   expect(screen.getByRole('link', { name: TIP_LABEL })).toBeOnTheScreen();
 });
 
+it('shows the settings tip when a request finds the permission withdrawn', async () => {
+  app.speechRecognizer.setPermission('granted');
+  await runAction(() => app.appLifecycle.setState('active'));
+  app.speechRecognizer.setPermission('denied');
+
+  await pressControl('Dictate');
+
+  expect(screen.getByRole('link', { name: TIP_LABEL })).toBeOnTheScreen();
+});
+
 describe('with permission denied', () => {
   beforeEach(async () => {
     app.speechRecognizer.setPromptAnswer('denied');

@@ -17,7 +17,7 @@ interface DictationAccess {
 export function useDictationAccess(): DictationAccess {
   const account = useAccount();
   const { accessibility, dialogs, speechRecognizer } = useDependencies();
-  const [permission] = useSystemSetting(() => speechRecognizer.getPermission());
+  const [permission, setPermission] = useSystemSetting(() => speechRecognizer.getPermission());
   // After a first refusal, Android still reports `undetermined`.
   const [wasPromptRefused, setWasPromptRefused] = useState(false);
   const isPermissionDenied =
@@ -37,7 +37,9 @@ export function useDictationAccess(): DictationAccess {
   }
 
   async function requestAccess(): ReturnType<DictationAccess['requestAccess']> {
-    if ((await speechRecognizer.requestPermission()) !== 'granted') {
+    const requestResult = await speechRecognizer.requestPermission();
+    setPermission(requestResult);
+    if (requestResult !== 'granted') {
       setWasPromptRefused(true);
       accessibility.announceMessage('Dictation is off');
       return null;
