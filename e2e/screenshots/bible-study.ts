@@ -51,7 +51,7 @@ test('list', async ({ page, openApp, captureScreen }) => {
   await captureScreen('rejected');
 });
 
-test('joined note', async ({ page, openApp, captureScreen }) => {
+test('joined note', async ({ page, openApp, device, captureScreen }) => {
   const note = joinNotes(NOTE.repeat(8), 'Mom had this on her fridge. '.repeat(20));
   await openApp({ savedVerses: buildSavedVerses({ '1TH 5:16-17': note }) });
   await pressTab(page, 'Bible Study');
@@ -63,4 +63,9 @@ test('joined note', async ({ page, openApp, captureScreen }) => {
 
   await pressButton(page, 'Back');
   await captureScreen('note-draft');
+
+  await page.getByRole('button', { name: 'Save 1 Thessalonians' }).click();
+  await device.restartApp();
+  await pressTab(page, 'Bible Study');
+  await captureScreen('orphaned-draft');
 });

@@ -1,9 +1,11 @@
 import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
 import { joinNotes } from '@faith-journal/domain/sync/joined-note';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getSavedVerse, unsaveVerse } from '../../src/state/saved-verses';
 import { saveCheckIn } from '../app/check-in-steps';
 import { createTestApp, enterText, pressControl, runAction } from '../app/render-app';
 import { openBibleStudy } from '../app/verse-steps';
+import { createSyncedDevice } from '../state/test-device';
 
 const NOTE = 'Read this in the waiting room.';
 const OVERLONG_NOTE = 'a'.repeat(1001);
@@ -27,9 +29,14 @@ async function openNoteEditor(note = null) {
 }
 
 describe('list', () => {
+  it('shows the empty state without saved verses', async () => {
+    await openBibleStudy({});
+
+    expect(screen.getByText('Save verses to build your study.')).toBeOnTheScreen();
+  });
+
   it('opens the Verse of the Day from the empty state', async () => {
     await openBibleStudy({});
-    expect(screen.getByText('Save verses to build your study.')).toBeOnTheScreen();
 
     await pressControl('Open today’s verse');
 
@@ -55,10 +62,10 @@ describe('list', () => {
       'the accessibility action',
       () => fireCardEvent('accessibilityAction', { nativeEvent: { actionName: 'unsave' } }),
     ],
-  ])('acceptance check 5: removes a verse by %s', async (_, unsaveVerse) => {
+  ])('acceptance check 5: removes a verse by %s', async (_, removeVerse) => {
     const app = await openBibleStudy({ '1PE 5:7': null, 'PSA 23:1': null });
 
-    await unsaveVerse();
+    await removeVerse();
 
     expect(listReferences()).toEqual(['Psalm 23:1']);
     expect(app.server.listSavedVerses()).toHaveLength(1);
@@ -217,5 +224,56 @@ describe('note', () => {
     await pressControl('Save');
 
     expect(screen.getByLabelText(`Edit your note on 1 Peter 5:7. ${NOTE}`)).toBeOnTheScreen();
+  });
+});
+
+describe('draft of a verse that another device unsaved', () => {
+  async function openOrphanedDraft(otherNotesByRefKey = {}) {
+    const app = await openBibleStudy({ '1PE 5:7': null, ...otherNotesByRefKey });
+    await pressControl('Add a note to 1 Peter 5:7');
+    await enterText('Your note', NOTE);
+    const { account, runSync } = await createSyncedDevice(app.server);
+    unsaveVerse(account, getSavedVerse(account, parseRefKey('1PE 5:7')));
+    await runSync();
+    await app.restartApp();
+    await pressControl('Bible Study', 'tab');
+    return app;
+  }
+
+  it.each([
+    ['no other verse', {}],
+    ['another verse', { 'PSA 23:1': null }],
+  ])('opens in the editor when %s is saved', async (_, otherNotesByRefKey) => {
+    await openOrphanedDraft(otherNotesByRefKey);
+
+    await pressControl('Finish note on 1 Peter 5:7');
+
+    expect(screen.getByLabelText('Your note')).toHaveDisplayValue(NOTE);
+  });
+
+  it('saves the verse again when finished', async () => {
+    const app = await openOrphanedDraft();
+    await pressControl('Finish note on 1 Peter 5:7');
+
+    await pressControl('Save');
+
+    expect(app.server.listSavedVerses()).toMatchObject([{ note: NOTE }]);
+  });
+
+  it('is removed on Discard', async () => {
+    await openOrphanedDraft();
+
+    await pressControl('Discard draft on 1 Peter 5:7');
+
+    expect(screen.queryByText(NOTE)).toBeNull();
+  });
+
+  it('is restored on Undo', async () => {
+    await openOrphanedDraft();
+    await pressControl('Discard draft on 1 Peter 5:7');
+
+    await pressControl('Undo');
+
+    expect(screen.getByText(NOTE)).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,11 @@
 import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
 import { joinNotes } from '@faith-journal/domain/sync/joined-note';
-import { openNoteDraft, saveNoteDraft, writeNoteDraft } from '../../src/state/note-drafts';
+import {
+  listOrphanedNoteDrafts,
+  openNoteDraft,
+  saveNoteDraft,
+  writeNoteDraft,
+} from '../../src/state/note-drafts';
 import {
   getSavedVerse,
   restoreSavedVerse,
@@ -27,13 +32,37 @@ it('counts a note draft as unsynced data', async () => {
   expect(hasUnsyncedData(account)).toBe(true);
 });
 
-it('does not count the draft of an unsaved verse as unsynced data', async () => {
+it('counts the draft of an unsaved verse as unsynced data', async () => {
   const { account, baseVerse, runSync } = await createDeviceWithNoteDraft();
 
   unsaveVerse(account, baseVerse);
   await runSync();
 
-  expect(hasUnsyncedData(account)).toBe(false);
+  expect(hasUnsyncedData(account)).toBe(true);
+});
+
+it('does not list the draft of a saved verse as orphaned', async () => {
+  const { account } = await createDeviceWithNoteDraft();
+
+  expect(listOrphanedNoteDrafts(account)).toEqual([]);
+});
+
+it.each([' ', 'Original'])('does not list a draft of "%s" as orphaned', async (text) => {
+  const { account, baseVerse } = await createDeviceWithNoteDraft();
+  writeNoteDraft(account, { baseVerse, text });
+
+  unsaveVerse(account, baseVerse);
+
+  expect(listOrphanedNoteDrafts(account)).toEqual([]);
+});
+
+it('saves the verse again with a draft whose unsave is still queued', async () => {
+  const { account, baseVerse } = await createDeviceWithNoteDraft();
+  unsaveVerse(account, baseVerse);
+
+  saveNoteDraft(account, listOrphanedNoteDrafts(account)[0]);
+
+  expect(getSavedVerse(account, REF).note).toBe('Draft');
 });
 
 it('replaces the note with a draft that is resumed after Undo', async () => {

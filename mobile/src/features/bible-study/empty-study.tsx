@@ -9,6 +9,7 @@ import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Skeleton } from '../../ui/skeleton';
 import { SCREEN_PADDING, spacing } from '../../ui/tokens';
+import { OrphanedDrafts } from './orphaned-drafts';
 
 const SKELETON_CARD_COUNT = 3;
 
@@ -20,6 +21,7 @@ export function EmptyStudy(): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <DownloadProgress />
+      <OrphanedDrafts />
       {isDownloading ? (
         Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
           <Card key={index}>

@@ -15,6 +15,7 @@ import { EntranceView } from '../../ui/entrance-view';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, spacing } from '../../ui/tokens';
 import { useLargeText } from '../../ui/use-large-text';
+import { OrphanedDrafts } from './orphaned-drafts';
 import { SavedVerseCard } from './saved-verse-card';
 
 function renderSavedVerse({ item, index }: ListRenderItemInfo<SavedVerse>): ReactElement {
@@ -35,13 +36,16 @@ export function SavedVerseList({ savedVerses }: { savedVerses: SavedVerse[] }): 
     { value: 'date', label: isLargeText ? 'Date' : 'By date' },
     { value: 'book', label: isLargeText ? 'Book' : 'By book' },
   ];
-  const summary = (
-    <View style={styles.summary}>
-      <AppText variant="overline" color="textMuted" style={styles.count}>
-        {formatCount(savedVerses.length, 'verse')}
-      </AppText>
-      <SyncChip />
-    </View>
+  const header = (
+    <>
+      <OrphanedDrafts style={styles.drafts} />
+      <View style={styles.summary}>
+        <AppText variant="overline" color="textMuted" style={styles.count}>
+          {formatCount(savedVerses.length, 'verse')}
+        </AppText>
+        <SyncChip />
+      </View>
+    </>
   );
   return (
     <>
@@ -60,7 +64,7 @@ export function SavedVerseList({ savedVerses }: { savedVerses: SavedVerse[] }): 
         data={sortedVerses}
         keyExtractor={(savedVerse) => formatRefKey(savedVerse.ref)}
         renderItem={renderSavedVerse}
-        ListHeaderComponent={summary}
+        ListHeaderComponent={header}
         // The default would insert a new or restored first row above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
       />
@@ -74,6 +78,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
+  drafts: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.sm },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
