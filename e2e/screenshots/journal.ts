@@ -1,4 +1,5 @@
 import { pressButton } from '../harness/check-in-steps';
+import { holdChunkedWork } from '../harness/hold-chunked-work';
 import { openTab } from '../harness/open-tab';
 import { test } from '../harness/screenshot-fixtures';
 
@@ -41,11 +42,7 @@ test('first search', async ({ page, openApp, captureScreen }) => {
   await openApp({ hasSampleJournal: true });
   await page.getByRole('progressbar', { name: 'Journal download' }).waitFor({ state: 'detached' });
   await openTab(page, 'Journal');
-  // The journal is parsed in chunks separated by zero timeouts, which this suspends.
-  await page.evaluate(`{
-    const startTimeout = setTimeout;
-    setTimeout = (callback, delayMs) => (delayMs === 0 ? 0 : startTimeout(callback, delayMs));
-  }`);
+  await holdChunkedWork(page);
 
   await page.getByRole('searchbox').fill('pray');
   await captureScreen('first-search');

@@ -3,7 +3,7 @@ import { addDays } from '@faith-journal/domain/calendar/local-date';
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { continueToTextStep } from '../app/check-in-steps';
-import { createTestApp, enterText, pressControl, renderApp } from '../app/render-app';
+import { createTestApp, enterText, pressControl, renderApp, runAction } from '../app/render-app';
 
 const SEARCH_LABEL = 'Search your entries';
 
@@ -152,6 +152,18 @@ describe('search', () => {
     fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), 'Entry 199');
 
     expect(screen.getByText('Searching your journal')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['the field gets focus', SEARCH_LABEL, 'focus'],
+    ['the tags are scrolled', 'All', 'scrollBeginDrag'],
+  ])('answers the first search at once after %s', async (_, label, eventName) => {
+    await openJournal(buildDailyEntries(200));
+    await runAction(() => fireEvent(screen.getByLabelText(label), eventName));
+
+    fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), 'Entry 199');
+
+    expect(listExcerpts()).toEqual(['Entry 199']);
   });
 
   it('says when no entry matches', async () => {

@@ -1,10 +1,11 @@
 import type { EmotionTag } from '@faith-journal/domain/entries/emotion-tags';
 import { formatEntryCount } from '@faith-journal/domain/text/format-journal-size';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DownloadProgress } from '../../components/download-progress';
-import { useEntrySearch } from '../../state/use-all-entries';
+import { useAccount } from '../../state/account-context';
+import { preloadJournal, useEntrySearch } from '../../state/use-all-entries';
 import { useAnnouncement } from '../../state/use-announcement';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
@@ -26,6 +27,7 @@ function describeMatches(matchCount: number | undefined): string {
 
 /** The journal's entries, with the search field and tag filter that narrow them. */
 export function FilteredEntries(): ReactElement {
+  const account = useAccount();
   const [searchText, setSearchText] = useState('');
   const [tags, setTags] = useState<EmotionTag[]>([]);
   const query = searchText.trim();
@@ -35,6 +37,9 @@ export function FilteredEntries(): ReactElement {
   const summary = describeMatches(entryKeys?.length);
   useAnnouncement(hasFilter ? summary : null);
 
+  // Starts before the first keystroke or tag, because a filter needs every entry parsed.
+  const prepareSearch = useCallback(() => preloadJournal(account), [account]);
+
   function clearFilter(): void {
     setSearchText('');
     setTags([]);
@@ -42,8 +47,8 @@ export function FilteredEntries(): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      <SearchField value={searchText} onChange={setSearchText} />
-      <TagFilter selectedTags={tags} onChange={setTags} />
+      <SearchField value={searchText} onChange={setSearchText} onFocus={prepareSearch} />
+      <TagFilter selectedTags={tags} onChange={setTags} onScrollBegin={prepareSearch} />
       <DownloadProgress />
       {hasFilter && !hasNoMatches && (
         <AppText variant="caption" color="accent">

@@ -14,9 +14,10 @@ const ICON_SIZE = 18;
 interface SearchFieldProps {
   value: string;
   onChange: (value: string) => void;
+  onFocus: () => void;
 }
 
-export function SearchField({ value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ value, onChange, onFocus }: SearchFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const isLargeText = useLargeText();
@@ -31,6 +32,7 @@ export function SearchField({ value, onChange }: SearchFieldProps): ReactElement
         placeholder={isLargeText ? 'Search' : LABEL}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -16,6 +16,7 @@ const SAMPLE_ENTRY_COUNT = 100;
 interface TagFilterProps {
   selectedTags: readonly EmotionTag[];
   onChange: (tags: EmotionTag[]) => void;
+  onScrollBegin: () => void;
 }
 
 function sortTagsByUsage(entries: readonly Entry[]): EmotionTag[] {
@@ -30,6 +31,7 @@ function sortTagsByUsage(entries: readonly Entry[]): EmotionTag[] {
 export const TagFilter = memo(function TagFilter({
   selectedTags,
   onChange,
+  onScrollBegin,
 }: TagFilterProps): ReactElement {
   const recentEntries = useRecentEntries(SAMPLE_ENTRY_COUNT);
   const tags = useMemo(() => sortTagsByUsage(recentEntries), [recentEntries]);
@@ -43,6 +45,7 @@ export const TagFilter = memo(function TagFilter({
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={onScrollBegin}
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
