@@ -1,13 +1,35 @@
 import { getShortMonthName } from '@faith-journal/domain/calendar/format-date';
 import type { YearGridRow } from '@faith-journal/domain/insights/year-grid';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { getMoodPalette, MOOD_PALETTES } from '../../ui/mood-palette';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { AxisLabel } from './axis-label';
 
 const DAY_INDEXES = Array.from({ length: 31 }, (_, index) => index);
+const LEGEND_COLORS = MOOD_PALETTES.map(({ color }) => color);
+
+interface CellRowProps {
+  cellColors: readonly string[];
+  style: ViewStyle;
+}
+
+/** Memoized by color, so that a saved entry renders the cells of one month instead of twelve. */
+const CellRow = memo(
+  function CellRow({ cellColors, style }: CellRowProps): ReactElement {
+    return (
+      <View style={[styles.cells, style]}>
+        {cellColors.map((backgroundColor, index) => (
+          <View key={index} style={[styles.cell, { backgroundColor }]} />
+        ))}
+      </View>
+    );
+  },
+  (previous, next) =>
+    previous.style === next.style && shallow(previous.cellColors, next.cellColors),
+);
 
 /** One row per month and one cell per date, coloured by its average mood. */
 export function YearGrid({ rows }: { rows: readonly YearGridRow[] }): ReactElement {
@@ -28,24 +50,17 @@ export function YearGrid({ rows }: { rows: readonly YearGridRow[] }): ReactEleme
         </View>
         <View style={styles.months}>
           {rows.map(({ cells }, monthIndex) => (
-            <View key={monthIndex} style={[styles.cells, styles.month]}>
-              {DAY_INDEXES.map((dayIndex) => (
-                <View
-                  key={dayIndex}
-                  style={[styles.cell, { backgroundColor: getCellColor(cells[dayIndex]) }]}
-                />
-              ))}
-            </View>
+            <CellRow
+              key={monthIndex}
+              cellColors={DAY_INDEXES.map((dayIndex) => getCellColor(cells[dayIndex]))}
+              style={styles.month}
+            />
           ))}
         </View>
       </View>
       <View style={styles.legend}>
         <AxisLabel>Heavier</AxisLabel>
-        <View style={[styles.cells, styles.legendScale]}>
-          {MOOD_PALETTES.map(({ color }) => (
-            <View key={color} style={[styles.cell, { backgroundColor: color }]} />
-          ))}
-        </View>
+        <CellRow cellColors={LEGEND_COLORS} style={styles.legendScale} />
         <AxisLabel>Brighter</AxisLabel>
       </View>
     </>

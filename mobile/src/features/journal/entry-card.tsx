@@ -4,7 +4,7 @@ import { getTagLabel } from '@faith-journal/domain/entries/emotion-tags';
 import type { Entry } from '@faith-journal/domain/entries/entry';
 import { getMoodLabel } from '@faith-journal/domain/entries/mood';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../components/use-app-navigation';
 import { useEntryStatus } from '../../state/use-entries';
@@ -25,8 +25,11 @@ interface EntryCardProps {
   query?: string;
 }
 
-/** Opens Entry Detail. */
-export function EntryCard({ entry, query = '' }: EntryCardProps): ReactElement {
+/** Opens Entry Detail. Memoized, because a new entry changes the index of every row. */
+export const EntryCard = memo(function EntryCard({
+  entry,
+  query = '',
+}: EntryCardProps): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
   const time = formatTime(entry.localTime, useLocaleSettings().uses24HourClock);
@@ -69,7 +72,7 @@ export function EntryCard({ entry, query = '' }: EntryCardProps): ReactElement {
       </Card>
     </AppPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },

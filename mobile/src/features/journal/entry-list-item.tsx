@@ -12,8 +12,8 @@ interface EntryListItemProps {
   index: number;
   query: string;
   hasDayHeading: boolean;
-  /** Read on mount only, so that a recycled row does not animate again. */
-  hasEntrance: boolean;
+  /** Called on mount only, so that a recycled row does not animate again. */
+  shouldAnimateEntrance: () => boolean;
 }
 
 export const EntryListItem = memo(function EntryListItem({
@@ -21,10 +21,10 @@ export const EntryListItem = memo(function EntryListItem({
   index,
   query,
   hasDayHeading,
-  hasEntrance,
+  shouldAnimateEntrance,
 }: EntryListItemProps): ReactElement {
   const entry = useEntryByKey(entryKey);
-  const [entranceIndex] = useState(hasEntrance ? index : null);
+  const [entranceIndex] = useState(() => (shouldAnimateEntrance() ? index : null));
   const row = (
     <View style={!hasDayHeading && styles.sameDayRow}>
       {hasDayHeading && (

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../components/use-app-navigation';
 import { getEntryDate, useEntryIndex } from '../../state/use-entries';
@@ -22,7 +22,9 @@ interface EntryListProps {
 export function EntryList({ entryKeys, query, header, placeholder }: EntryListProps): ReactElement {
   const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<string>>(null);
-  const [hasLoaded, setHasLoaded] = useState(false);
+  // As state, this would render every row again when the list loads.
+  const hasLoadedRef = useRef(false);
+  const shouldAnimateEntrance = useCallback(() => !hasLoadedRef.current, []);
   const newestEntryKey = useEntryIndex().entryKeys[0];
   useScrollToTop(listRef);
 
@@ -42,7 +44,7 @@ export function EntryList({ entryKeys, query, header, placeholder }: EntryListPr
           index={index}
           query={query}
           hasDayHeading={getEntryDate(entryKey) !== getEntryDate(entryKeys[index - 1] ?? '')}
-          hasEntrance={!hasLoaded}
+          shouldAnimateEntrance={shouldAnimateEntrance}
         />
       )}
       ListHeaderComponent={header}
@@ -50,7 +52,9 @@ export function EntryList({ entryKeys, query, header, placeholder }: EntryListPr
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      onLoad={() => setHasLoaded(true)}
+      onLoad={() => {
+        hasLoadedRef.current = true;
+      }}
       contentContainerStyle={styles.content}
     />
   );

@@ -3,10 +3,11 @@ import {
   getTagLabel,
   type EmotionTag,
 } from '@faith-journal/domain/entries/emotion-tags';
-import type { Entry } from '@faith-journal/domain/entries/entry';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useRecentEntries } from '../../state/use-entries';
+import type { Account } from '../../state/account';
+import { useAccountSelector } from '../../state/account-context';
+import { listRecentEntries } from '../../state/entry-queries';
 import { Chip } from '../../ui/chip';
 import { SCREEN_PADDING, spacing } from '../../ui/tokens';
 
@@ -19,7 +20,8 @@ interface TagFilterProps {
   onScrollBegin: () => void;
 }
 
-function sortTagsByUsage(entries: readonly Entry[]): EmotionTag[] {
+function listTagsByUsage({ storage }: Account): EmotionTag[] {
+  const entries = listRecentEntries(storage.entries.getIndex(), SAMPLE_ENTRY_COUNT);
   return EMOTION_TAGS.map((tag) => ({
     tag,
     entryCount: entries.filter((entry) => entry.tags.includes(tag)).length,
@@ -33,8 +35,7 @@ export const TagFilter = memo(function TagFilter({
   onChange,
   onScrollBegin,
 }: TagFilterProps): ReactElement {
-  const recentEntries = useRecentEntries(SAMPLE_ENTRY_COUNT);
-  const tags = useMemo(() => sortTagsByUsage(recentEntries), [recentEntries]);
+  const tags = useAccountSelector(listTagsByUsage);
 
   function toggleTag(tag: EmotionTag): void {
     const otherTags = selectedTags.filter((selectedTag) => selectedTag !== tag);
