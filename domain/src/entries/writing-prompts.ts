@@ -1,9 +1,10 @@
 import { addDays, type LocalDate } from '../calendar/local-date';
 import { selectByDate } from '../calendar/select-by-date';
 import type { Valence } from './emotion-tags';
+import type { Entry } from './entry';
 import { getMoodValence } from './mood-valence';
 
-const WRITING_PROMPTS: Record<Valence, readonly string[]> = {
+const PRESENT_DAY_PROMPTS: Record<Valence, readonly string[]> = {
   negative: [
     'What feels heaviest right now?',
     'What would you say to God if you held nothing back?',
@@ -42,7 +43,39 @@ const WRITING_PROMPTS: Record<Valence, readonly string[]> = {
   ],
 };
 
+const PAST_DAY_PROMPTS: Record<Valence, readonly string[]> = {
+  negative: [
+    'What felt heaviest that day?',
+    'What did you want to say to God?',
+    'What do you wish someone had understood?',
+    'What did you need most?',
+    'What helped, even a little?',
+    'What would you tell a friend who had a day like that?',
+  ],
+  neutral: [
+    'What was on your mind that day?',
+    'Where did you notice God, or wish you had?',
+    'What gave you strength, and what wore you down?',
+    'What ordinary moment would you like to remember?',
+    'Who was on your heart?',
+    'What is one small thing that went well?',
+  ],
+  positive: [
+    'Looking back, what would you thank God for?',
+    'What was the best moment of that day?',
+    'Who made that day better, and how?',
+    'Where did you see grace?',
+    'What made you smile?',
+    'What beauty did you notice?',
+  ],
+};
+
 /** The prompt changes daily. skipCount is how many times the user has asked for another one. */
-export function chooseWritingPrompt(mood: number, date: LocalDate, skipCount: number): string {
-  return selectByDate(WRITING_PROMPTS[getMoodValence(mood)], addDays(date, skipCount));
+export function chooseWritingPrompt(
+  { mood, localDate }: Pick<Entry, 'mood' | 'localDate'>,
+  today: LocalDate,
+  skipCount: number,
+): string {
+  const promptsByValence = localDate === today ? PRESENT_DAY_PROMPTS : PAST_DAY_PROMPTS;
+  return selectByDate(promptsByValence[getMoodValence(mood)], addDays(localDate, skipCount));
 }

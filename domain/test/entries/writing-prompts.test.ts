@@ -1,9 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { chooseWritingPrompt } from '../../src/entries/writing-prompts';
 
-function listPrompts(mood: number) {
+const TODAY = '2027-01-09';
+const YESTERDAY = '2027-01-08';
+
+function listPrompts(mood: number, localDate = TODAY, today = TODAY) {
   return Array.from({ length: 10 }, (_, skipCount) =>
-    chooseWritingPrompt(mood, '2027-01-09', skipCount),
+    chooseWritingPrompt({ mood, localDate }, today, skipCount),
   );
 }
 
@@ -22,8 +25,20 @@ describe('chooseWritingPrompt', () => {
   });
 
   it('starts with another prompt on the next day', () => {
-    expect(chooseWritingPrompt(3, '2027-01-10', 0)).not.toBe(
-      chooseWritingPrompt(3, '2027-01-09', 0),
+    expect(listPrompts(3, TODAY, TODAY)[0]).not.toBe(listPrompts(3, YESTERDAY, YESTERDAY)[0]);
+  });
+
+  it.each([
+    [4, 'What felt heaviest that day?'],
+    [5, 'What was on your mind that day?'],
+    [7, 'What was the best moment of that day?'],
+  ])('offers mood %i on an earlier date the prompt "%s"', (mood, expected) => {
+    expect(listPrompts(mood, YESTERDAY)).toContain(expected);
+  });
+
+  it.each([4, 5, 7])('does not refer to the present for mood %i on an earlier date', (mood) => {
+    expect(listPrompts(mood, YESTERDAY).join(' ')).not.toMatch(
+      /\b(today|tonight|tomorrow|now|lately|this week)\b/i,
     );
   });
 });

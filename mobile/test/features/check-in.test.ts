@@ -13,6 +13,8 @@ import {
 } from '../app/check-in-steps';
 import { createTestApp, pressControl, renderApp, runAction, enterText } from '../app/render-app';
 
+const TODAY = '2027-01-09';
+
 async function openCheckIn(time = '2027-01-09T15:00:00Z') {
   const app = createTestApp();
   app.clock.setCurrentTime(time);
@@ -112,16 +114,8 @@ describe('text step', () => {
 
     await pressControl(/^Writing prompt/);
 
-    expect(screen.getByText(chooseWritingPrompt(3, '2027-01-09', 1))).toBeOnTheScreen();
-  });
-
-  it('asks about an earlier date in the past tense', async () => {
-    await openCheckIn();
-    await enterText('Date', '2027-01-07');
-
-    await continueToTextStep();
-
-    expect(screen.getByRole('heading', { name: 'How was that day?' })).toBeOnTheScreen();
+    const expectedPrompt = chooseWritingPrompt({ mood: 3, localDate: TODAY }, TODAY, 1);
+    expect(screen.getByText(expectedPrompt)).toBeOnTheScreen();
   });
 
   it('shows no counter far from the limit', async () => {
@@ -157,6 +151,40 @@ describe('text step', () => {
     await runAction(() => addListener.mock.calls.findLast(([, listener]) => listener()));
 
     expect(screen.getByRole('heading', { name: 'Name the feeling' })).toBeOnTheScreen();
+  });
+});
+
+describe('on an earlier date', () => {
+  const localDate = '2027-01-07';
+
+  beforeEach(async () => {
+    await openCheckIn();
+    await enterText('Date', localDate);
+  });
+
+  it('asks for the mood in the past tense', () => {
+    expect(screen.getByRole('heading', { name: /^How was your heart/ })).toBeOnTheScreen();
+  });
+
+  it('asks for the text in the past tense', async () => {
+    await continueToTextStep();
+
+    expect(screen.getByRole('heading', { name: 'How was that day?' })).toBeOnTheScreen();
+  });
+
+  it('offers a prompt about that day', async () => {
+    await continueToTextStep();
+
+    const expectedPrompt = chooseWritingPrompt({ mood: 5, localDate }, TODAY, 0);
+    expect(screen.getByText(expectedPrompt)).toBeOnTheScreen();
+  });
+
+  it('refers to that day above the verses', async () => {
+    await continueToTextStep();
+
+    await pressControl('Save');
+
+    expect(screen.getByRole('heading', { name: 'Words for that day' })).toBeOnTheScreen();
   });
 });
 

@@ -43,9 +43,10 @@ export function TextStep({
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isLargeText = useLargeText();
   const isSmallWindow = useSmallWindow();
-  const isToday = draft.localDate === useToday();
+  const today = useToday();
+  const isToday = draft.localDate === today;
   const [skipCount, setSkipCount] = useState(0);
-  const prompt = chooseWritingPrompt(draft.mood, draft.localDate, skipCount);
+  const prompt = chooseWritingPrompt(draft, today, skipCount);
   const isHeightLimited = isKeyboardVisible
     ? isSmallWindow || isLargeText
     : isSmallWindow && isLargeText;

@@ -48,7 +48,7 @@ export function RecommendationsScreen({
     <View style={[styles.fill, !isInteractive && styles.inert]}>
       <View aria-hidden={needsAiConsent} style={styles.fill}>
         <ScrollScreen footer={doneButton}>
-          <SavedHeading />
+          <SavedHeading entryDate={entry.localDate} />
           <SafetyCard text={entry.text} />
           <EntryVerses entry={entry} />
         </ScrollScreen>

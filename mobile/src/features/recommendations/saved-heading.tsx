@@ -1,7 +1,9 @@
+import type { LocalDate } from '@faith-journal/domain/calendar/local-date';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../state/use-announcement';
+import { useToday } from '../../state/use-local-time';
 import { AppText } from '../../ui/app-text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
@@ -11,8 +13,9 @@ const CONFIRMATION = 'Saved to your journal';
 // More growth would push the safety card off the screen.
 const MAX_FONT_SCALE = 1.4;
 
-export function SavedHeading(): ReactElement {
+export function SavedHeading({ entryDate }: { entryDate: LocalDate }): ReactElement {
   const { colors } = useTheme();
+  const isToday = entryDate === useToday();
   const titleVariant = useSmallWindow() ? 'title' : 'display';
   useAnnouncement(CONFIRMATION);
   return (
@@ -24,7 +27,7 @@ export function SavedHeading(): ReactElement {
         </AppText>
       </View>
       <AppText role="heading" variant={titleVariant} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        Words for this moment
+        {isToday ? 'Words for this moment' : 'Words for that day'}
       </AppText>
     </View>
   );
