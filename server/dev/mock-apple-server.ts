@@ -1,9 +1,9 @@
 import { generateKeyPairSync, randomUUID, type KeyPairKeyObjectResult } from 'node:crypto';
+import formBody from '@fastify/formbody';
 import { fastify } from 'fastify';
 import { jwtVerify, SignJWT, type JWTPayload } from 'jose';
 import { APPLE_ISSUER, type AppleOptions } from '../src/adapters/apple-identity-provider';
 import type { Clock } from '../src/ports/clock';
-import { registerFormParser } from '../src/routers/apple-routes';
 
 const SIGNING_KEY_ID = 'mock-signing-key';
 const REGISTRATION = {
@@ -63,7 +63,7 @@ export async function startMockAppleServer(
   }
 
   const server = fastify();
-  registerFormParser(server);
+  await server.register(formBody);
 
   server.get('/auth/keys', () => ({
     keys: [{ ...signingKeys.publicKey.export({ format: 'jwk' }), kid: SIGNING_KEY_ID }],

@@ -62,7 +62,7 @@ export async function createServer(
 
   await server.register(helmet);
   await registerTrpcRoutes(server, dependencies, { ...DEFAULT_RATE_LIMITS, ...rateLimits });
-  registerAppleRoutes(server, dependencies);
+  await registerAppleRoutes(server, dependencies);
 
   server.get('/health', async (_request, reply) => {
     try {

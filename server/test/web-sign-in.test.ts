@@ -26,14 +26,17 @@ async function buildCallbackForm(claims = {}) {
   };
 }
 
-async function postCallback(form) {
-  const response = await fetch(`${serverUrl}/apple/callback`, {
+function sendCallbackRequest(form) {
+  return fetch(`${serverUrl}/apple/callback`, {
     method: 'POST',
     body: new URLSearchParams(form),
     redirect: 'manual',
   });
-  expect(response.status).toBe(303);
-  return response.headers.get('location');
+}
+
+/** Returns the URL that the response redirects to. */
+async function postCallback(form) {
+  return (await sendCallbackRequest(form)).headers.get('location');
 }
 
 async function createWebCode() {
@@ -58,6 +61,12 @@ describe('auth.startWebSignIn', () => {
 });
 
 describe('POST /apple/callback', () => {
+  it('redirects with status 303', async () => {
+    const response = await sendCallbackRequest(await buildCallbackForm());
+
+    expect(response.status).toBe(303);
+  });
+
   it('reports a cancellation to the app', async () => {
     const { state } = await getAuthorizeParameters();
 
@@ -70,6 +79,21 @@ describe('POST /apple/callback', () => {
     'reports a failure for %o',
     async (fields) => {
       expect(await postCallback({ ...(await buildCallbackForm()), ...fields })).toBe(FAILURE_URL);
+    },
+  );
+
+  it.each(['state', 'code'])('reports a failure for a repeated %s field', async (name) => {
+    const form = await buildCallbackForm();
+
+    expect(await postCallback([...Object.entries(form), [name, form[name]]])).toBe(FAILURE_URL);
+  });
+
+  it.each(['__proto__', 'constructor', 'state[0]', ''])(
+    'ignores a field named "%s"',
+    async (name) => {
+      const fields = [...Object.entries(await buildCallbackForm()), [name, 'other']];
+
+      expect(await postCallback(fields)).toContain('faithmoodjournal://sign-in?code=');
     },
   );
 

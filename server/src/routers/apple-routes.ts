@@ -1,3 +1,4 @@
+import formBody from '@fastify/formbody';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import { handleIdentityNotification } from '../services/accounts';
@@ -7,22 +8,15 @@ import { handleWebCallback } from '../services/web-sign-in';
 
 const APP_SIGN_IN_URL = 'faithmoodjournal://sign-in';
 
+/** A repeated field is parsed as an array. Its form then counts as empty, and the sign-in fails. */
 const CallbackFormSchema = v.fallback(v.record(v.string(), v.string()), {});
 const NotificationSchema = v.object({ payload: v.string() });
 
-export function registerFormParser(server: FastifyInstance): void {
-  server.addContentTypeParser<string>(
-    'application/x-www-form-urlencoded',
-    { parseAs: 'string' },
-    (_request, body, done) => done(null, Object.fromEntries(new URLSearchParams(body))),
-  );
-}
-
-export function registerAppleRoutes(
+export async function registerAppleRoutes(
   server: FastifyInstance,
   dependencies: ServerDependencies,
-): void {
-  registerFormParser(server);
+): Promise<void> {
+  await server.register(formBody);
 
   server.post('/apple/callback', async ({ body }, reply) => {
     const result = await handleWebCallback(dependencies, v.parse(CallbackFormSchema, body));
