@@ -10,11 +10,16 @@ import {
 import { getSyncEpoch } from './repositories/sync-state';
 import { registerAppleRoutes } from './routers/apple-routes';
 import { formatError } from './routers/format-error';
-import { registerTrpcRoutes, type RateLimits } from './routers/trpc-routes';
+import { registerRateLimiters, type RateLimits } from './routers/rate-limiters';
+import { registerTrpcRoutes } from './routers/trpc-routes';
 import { ApiError } from './services/api-error';
 import type { ServerDependencies } from './services/server-dependencies';
 
-const DEFAULT_RATE_LIMITS: RateLimits = { userRequestsPerMinute: 600, signInsPerMinute: 30 };
+const DEFAULT_RATE_LIMITS: RateLimits = {
+  userRequestsPerMinute: 600,
+  signInsPerMinute: 30,
+  notificationsPerMinute: 3000,
+};
 const REQUEST_TIMEOUT_MS = 120_000;
 
 export interface ServerOptions {
@@ -61,8 +66,12 @@ export async function createServer(
   });
 
   await server.register(helmet);
-  await registerTrpcRoutes(server, dependencies, { ...DEFAULT_RATE_LIMITS, ...rateLimits });
-  await registerAppleRoutes(server, dependencies);
+  const rateLimiters = await registerRateLimiters(server, {
+    ...DEFAULT_RATE_LIMITS,
+    ...rateLimits,
+  });
+  await registerTrpcRoutes(server, dependencies, rateLimiters);
+  await registerAppleRoutes(server, dependencies, rateLimiters);
 
   server.get('/health', async (_request, reply) => {
     try {

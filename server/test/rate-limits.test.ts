@@ -4,13 +4,18 @@ import { setUpTestServer } from './support/test-server';
 
 const { createTestUser, dependencies } = await setUpTestServer();
 
-/** Sends requests in order to a new server with the default limits. Returns their statuses. */
-async function sendRequests(requests, options = {}) {
+/** Sends requests in order to a new server with the default limits. */
+async function collectResponses(requests, options = {}) {
   const server = await createServer(dependencies, options);
   onTestFinished(() => server.close());
-  const statuses = [];
-  for (const request of requests) statuses.push((await server.inject(request)).statusCode);
-  return statuses;
+  const responses = [];
+  for (const request of requests) responses.push(await server.inject(request));
+  return responses;
+}
+
+/** Returns the status of each response. */
+async function sendRequests(requests, options = {}) {
+  return (await collectResponses(requests, options)).map(({ statusCode }) => statusCode);
 }
 
 function buildUserRequest({ token }, path = 'verses.listTranslations') {
@@ -72,5 +77,54 @@ describe('the sign-in limit', () => {
     const statuses = await sendRequests(requests, { trustProxy: 'loopback' });
 
     expect(statuses.at(-1)).toBe(200);
+  });
+});
+
+describe('the limit of /apple/callback', () => {
+  const buildCancellation = (remoteAddress) => ({
+    method: 'POST',
+    url: '/apple/callback',
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
+    body: 'error=user_cancelled_authorize',
+    remoteAddress,
+  });
+  const requestsAtLimit = Array(30).fill(buildCancellation('192.0.2.1'));
+
+  it('redirects callback 31 of a minute from one address to the app as a failure', async () => {
+    const responses = await collectResponses([...requestsAtLimit, buildCancellation('192.0.2.1')]);
+
+    expect(responses.slice(-2).map(({ headers }) => headers.location)).toEqual([
+      'faithmoodjournal://sign-in?error=cancelled',
+      'faithmoodjournal://sign-in?error=failed',
+    ]);
+  });
+
+  it('does not count the callbacks of another address', async () => {
+    const responses = await collectResponses([...requestsAtLimit, buildCancellation('192.0.2.2')]);
+
+    expect(responses.at(-1).headers.location).toBe('faithmoodjournal://sign-in?error=cancelled');
+  });
+});
+
+describe('the limit of /apple/notifications', () => {
+  const buildEmptyNotification = (remoteAddress) => ({
+    method: 'POST',
+    url: '/apple/notifications',
+    body: {},
+    remoteAddress,
+  });
+
+  it('refuses notification 3,001 of a minute from one address', async () => {
+    const statuses = await sendRequests(Array(3001).fill(buildEmptyNotification('192.0.2.1')));
+
+    expect(statuses.slice(-2)).toEqual([400, 429]);
+  });
+
+  it('does not count the notifications of another address', async () => {
+    const requests = ['192.0.2.1', '192.0.2.2'].map(buildEmptyNotification);
+
+    const statuses = await sendRequests(requests, { rateLimits: { notificationsPerMinute: 1 } });
+
+    expect(statuses).toEqual([400, 400]);
   });
 });

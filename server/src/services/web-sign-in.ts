@@ -12,7 +12,7 @@ interface CallbackForm {
   error?: string;
 }
 
-type CallbackResult = { code: string } | { error: 'cancelled' | 'failed' };
+export type CallbackResult = { code: string } | { error: 'cancelled' | 'failed' };
 
 export async function startWebSignIn(
   { database, clock, identityProvider }: ServerDependencies,
