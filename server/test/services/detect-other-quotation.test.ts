@@ -12,6 +12,10 @@ describe('detectOtherQuotation', () => {
     '“Take my yoke upon you, and learn of me,” he read.',
     '“The grace of our Lord Jesus Christ be with you all.”',
     'I can do all things through Christ which strengtheneth me.',
+    '“I will not leave you comfortless.”',
+    '“For I am with thee.”',
+    '“Ask, and it shall be given you.”',
+    'The gift of God is eternal life through Jesus Christ our Lord.',
   ])('detects the quotation in: %s', async (text) => {
     expect(await detectOtherQuotation(text, REF)).toBe(true);
   });
@@ -24,6 +28,24 @@ describe('detectOtherQuotation', () => {
     'The tide turned.',
     '',
   ])('finds no other passage in: %s', async (text) => {
+    expect(await detectOtherQuotation(text, REF)).toBe(false);
+  });
+
+  it.each([
+    '“I will pray for you.”',
+    '“I will go with you,” Amara said.',
+    '“I will not leave you,” he said.',
+    '“What shall I do now?”',
+  ])('accepts a short clause of common words: %s', async (text) => {
+    expect(await detectOtherQuotation(text, REF)).toBe(false);
+  });
+
+  it.each([
+    '5. In the name of our Lord Jesus Christ. Amen.',
+    '4. In the name of the Father, and of the Son, and of the Holy Ghost. Amen.',
+    '“Bless this food, in the name of the Father, and of the Son, and of the Holy Spirit.”',
+    '“Through Jesus Christ our Lord,” they said together.',
+  ])('accepts a customary prayer ending: %s', async (text) => {
     expect(await detectOtherQuotation(text, REF)).toBe(false);
   });
 });
