@@ -33,6 +33,22 @@ describe('verses.getText', () => {
     expect(licensedText).toEqual({ ...REQUEST, ...FIXED_PASSAGE, fetchedAt });
   });
 
+  it('stores only the start of the UTC date as fetched_at', async () => {
+    await createUserWithCachedText();
+
+    const { rows } = await database.pool.query('select fetched_at from verse_texts');
+
+    expect(rows).toEqual([{ fetched_at: new Date('2027-01-09T00:00:00.000Z') }]);
+  });
+
+  it('never reports a cached text as newer than it is', async () => {
+    const { api } = await createUserWithCachedText(DAY_MS);
+
+    const licensedText = await api.verses.getText.query(REQUEST);
+
+    expect(licensedText?.fetchedAt).toBe('2027-01-09T00:00:00.000Z');
+  });
+
   it('serves a second user from the cache', async () => {
     await createUserWithCachedText(13 * DAY_MS);
     const otherUser = await createTestUser();
@@ -86,10 +102,19 @@ describe('verses.getText', () => {
 
     for (const refKey of refKeys) {
       await api.verses.getText.query({ ...REQUEST, ref: parseRefKey(refKey) });
-      clock.advanceTime(1000);
+      clock.advanceTime(DAY_MS);
     }
 
     expect(await listCachedRefKeys()).toEqual(refKeys.slice(1));
+  });
+
+  it('retains the new text when the texts of one date exceed a limit', async () => {
+    const { api } = await createTestUser();
+    await api.verses.getText.query({ ...REQUEST, ref: parseRefKey('JUD 1:1-12') });
+
+    await api.verses.getText.query({ ...REQUEST, ref: parseRefKey('JUD 1:24') });
+
+    expect(await listCachedRefKeys()).toEqual(['JUD 1:24']);
   });
 
   it('requires a session', async () => {

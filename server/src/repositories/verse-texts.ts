@@ -40,11 +40,17 @@ export async function findVerseText(
   return verseText;
 }
 
+/**
+ * Stores only the UTC date of fetchedAt. The exact time would match an entry's created_at, and so
+ * reveal the entry's recommendation. Rounding down can only make a text expire sooner.
+ */
 export async function upsertVerseText(
   connection: Connection,
   { ref, translation, text, copyright, fetchedAt }: LicensedText,
 ): Promise<void> {
-  const columns = { text, copyright, fetchedAt: new Date(fetchedAt) };
+  const startOfUtcDate = new Date(fetchedAt);
+  startOfUtcDate.setUTCHours(0, 0, 0, 0);
+  const columns = { text, copyright, fetchedAt: startOfUtcDate };
   await connection
     .insert(verseTexts)
     .values({ translation, refKey: formatRefKey(ref), ...columns })

@@ -1,6 +1,7 @@
 import { isTextExpired, selectTextsToEvict } from '@faith-journal/domain/bible/licensed-cache';
 import type { LicensedText } from '@faith-journal/domain/bible/licensed-text';
 import type { LicensedTranslation } from '@faith-journal/domain/bible/translations';
+import { compareRefs } from '@faith-journal/domain/bible/verse-ref';
 import {
   deleteVerseTexts,
   findVerseText,
@@ -30,15 +31,19 @@ export async function getLicensedText(
 
   const licensedText = { ref, translation, ...passage, fetchedAt: now.toISOString() };
   await upsertVerseText(database.connection, licensedText);
-  await enforceCacheLimits(dependencies, translation);
+  await enforceCacheLimits(dependencies, translation, licensedText);
   return licensedText;
 }
 
+/** Stored texts have only a date. newText has its exact time, which retains it before the others. */
 export async function enforceCacheLimits(
   { database: { connection }, clock }: ServerDependencies,
   translation: LicensedTranslation,
+  newText?: LicensedText,
 ): Promise<void> {
-  const cachedTexts = await listVerseTexts(connection, translation);
+  const cachedTexts = (await listVerseTexts(connection, translation)).map((storedText) =>
+    newText && compareRefs(storedText.ref, newText.ref) === 0 ? newText : storedText,
+  );
   const evictedRefs = selectTextsToEvict(cachedTexts, clock.getCurrentTime()).map(({ ref }) => ref);
   await deleteVerseTexts(connection, translation, evictedRefs);
 }
