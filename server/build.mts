@@ -9,7 +9,7 @@ const externalPackages = Object.keys(packageJson.dependencies).filter(
 );
 
 const { metafile } = await build({
-  entryPoints: ['src/main.ts', 'src/reset-sync-epoch.ts'],
+  entryPoints: ['src/main.ts', 'src/reset-sync-epoch.ts', 'src/list-reports.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',
@@ -24,4 +24,4 @@ const forbiddenPaths = Object.keys(metafile.inputs).filter((inputPath) =>
 if (forbiddenPaths.length > 0) {
   throw new Error(`The bundle must not contain dev or test files: ${forbiddenPaths.join(', ')}`);
 }
-console.log(`Built ${Object.keys(metafile.outputs).join(' and ')}`);
+console.log(`Built ${Object.keys(metafile.outputs).join(', ')}`);

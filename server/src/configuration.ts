@@ -51,15 +51,34 @@ const ConfigurationSchema = v.object(
   'is required',
 );
 
+const DatabaseConfigurationSchema = v.pick(ConfigurationSchema, [
+  'DATABASE_URL',
+  'DATA_ENCRYPTION_KEY',
+]);
+
 /** An empty variable counts as unset. The error names each invalid variable, never its value. */
-export function parseConfiguration(
+function parseVariables<Output>(
+  schema: v.GenericSchema<unknown, Output>,
   environment: NodeJS.ProcessEnv,
-): v.InferOutput<typeof ConfigurationSchema> {
+): Output {
   const variables = Object.entries(environment).filter(([, value]) => value);
-  const result = v.safeParse(ConfigurationSchema, Object.fromEntries(variables), {
+  const result = v.safeParse(schema, Object.fromEntries(variables), {
     abortPipeEarly: true,
   });
   if (result.success) return result.output;
   const lines = result.issues.map((issue) => `  ${v.getDotPath(issue)} ${issue.message}`);
   throw new Error(['Invalid environment variables (see docs/deployment.md):', ...lines].join('\n'));
+}
+
+export function parseConfiguration(
+  environment: NodeJS.ProcessEnv,
+): v.InferOutput<typeof ConfigurationSchema> {
+  return parseVariables(ConfigurationSchema, environment);
+}
+
+/** Parses only the variables that an operator command needs to read the database. */
+export function parseDatabaseConfiguration(
+  environment: NodeJS.ProcessEnv,
+): v.InferOutput<typeof DatabaseConfigurationSchema> {
+  return parseVariables(DatabaseConfigurationSchema, environment);
 }

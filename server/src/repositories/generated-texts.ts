@@ -8,7 +8,7 @@ import {
 import { and, between, eq, type SQL } from 'drizzle-orm';
 import * as v from 'valibot';
 import { calculateBlindIndex, decryptJson, encryptJson } from '../database/encryption';
-import { generatedTextReports, generatedTexts } from '../database/schema';
+import { generatedTexts } from '../database/schema';
 import type { UserTransaction, WriteTransaction } from '../database/user-transaction';
 import type { VersionRange } from './sync-state';
 
@@ -89,18 +89,4 @@ export async function upsertGeneratedText(
       ],
       set: columns,
     });
-}
-
-export async function insertGeneratedTextReport(
-  { connection, user, dataKey }: WriteTransaction,
-  { localDate, ref, kind, text }: GeneratedText,
-  reportedAt: Date,
-): Promise<void> {
-  await connection.insert(generatedTextReports).values({
-    userId: user.id,
-    localDate,
-    kind,
-    encryptedContent: encryptJson(dataKey, { ref, text }),
-    reportedAt,
-  });
 }

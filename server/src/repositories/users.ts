@@ -69,7 +69,10 @@ export async function deleteUser(
 }
 
 /** Throws when the master key is not the one that encrypted the existing users' data keys. */
-export async function verifyMasterKey({ connection, masterKey }: Database): Promise<void> {
+export async function verifyMasterKey({
+  connection,
+  masterKey,
+}: Pick<Database, 'connection' | 'masterKey'>): Promise<void> {
   const [row] = await connection.select().from(users).limit(1);
   try {
     if (row) decryptDataKey(masterKey, row.encryptedDataKey);

@@ -1,12 +1,8 @@
 import type { GeneratedText, GeneratedTextKey } from '@faith-journal/domain/verses/generated-text';
 import type { UserTransaction, WriteTransaction } from '../database/user-transaction';
 import { findDailyVerse } from '../repositories/daily-verses';
-import {
-  findGeneratedText,
-  hashRef,
-  insertGeneratedTextReport,
-  upsertGeneratedText,
-} from '../repositories/generated-texts';
+import { insertGeneratedTextReport } from '../repositories/generated-text-reports';
+import { findGeneratedText, hashRef, upsertGeneratedText } from '../repositories/generated-texts';
 import { enqueueJobs } from '../repositories/job-queue';
 import { ApiError } from './api-error';
 import { hasAiConsent } from './model-caller';
