@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
 import { runOnce } from 'graphile-worker';
-import * as v from 'valibot';
 import { describe, expect, inject, it, onTestFinished } from 'vitest';
 import {
   createDatabaseIfMissing,
@@ -11,12 +10,13 @@ import {
 } from '../dev/database-server';
 import { createLogger } from '../src/create-logger';
 import { createDatabase } from '../src/database/database';
-import { decryptJson } from '../src/database/encryption';
+import { JOB_SCHEMAS } from '../src/database/job-schemas';
 import { migrateDatabase, runWithClient } from '../src/database/migrate-database';
-import { generatedTextReports, modelCallCounts, pushDevices } from '../src/database/schema';
+import { modelCallCounts, pushDevices } from '../src/database/schema';
 import { runReadTransaction, UserNotFoundError } from '../src/database/user-transaction';
 import { createRunnerOptions } from '../src/jobs/runner-options';
 import { TASKS } from '../src/jobs/tasks';
+import { listGeneratedTextReports } from '../src/repositories/generated-text-reports';
 import { listPendingRevocations } from '../src/repositories/pending-revocations';
 import { consumeSignInToken } from '../src/repositories/sign-in-tokens';
 import { deleteUser } from '../src/repositories/users';
@@ -27,6 +27,7 @@ import { createFakeTextModel } from './fake-text-model';
 import fixture from './fixtures/database-v1.json';
 import { createTestClock } from './support/test-clock';
 
+const DUMP_FILE_NAMES = ['database-v1.sql', 'database-v1-batch-jobs.sql'];
 const USER_ID = fixture.changes.user.id;
 const ENCRYPTION_KEY = Buffer.alloc(32, 1);
 const GRANT = { clientId: 'com.example.journal', refreshToken: expect.any(String) };
@@ -35,13 +36,15 @@ const EMPTY_DATABASE_SQL = `
   create schema public;
   grant usage on schema public to public;`;
 
-/** Restores the dump, then migrates it as a starting server does. */
+/** Restores the dumps, then migrates the database as a starting server does. */
 async function openFixture() {
   const databaseName = `${inject('templateDatabaseName')}_fixture`;
   const url = getDatabaseUrl(databaseName);
-  const dumpSql = await readFile(path.join(__dirname, 'fixtures/database-v1.sql'), 'utf8');
+  const dumps = await Promise.all(
+    DUMP_FILE_NAMES.map((fileName) => readFile(path.join(__dirname, 'fixtures', fileName), 'utf8')),
+  );
   await createDatabaseIfMissing(databaseName);
-  await runWithClient(url, (client) => client.query(EMPTY_DATABASE_SQL + dumpSql));
+  await runWithClient(url, (client) => client.query(EMPTY_DATABASE_SQL + dumps.join('')));
   await migrateDatabase(url, MIGRATIONS_DIRECTORY);
 
   const logger = createLogger(process.stderr);
@@ -67,35 +70,43 @@ describe('a database at format version 1', () => {
     });
   });
 
-  it('returns every record that only the server holds', async () => {
-    const { database, clock } = await openFixture();
-    const { connection } = database;
-    const { dataKey } = await runReadTransaction(
-      database,
-      USER_ID,
-      async (transaction) => transaction,
-    );
-    const [report] = await connection.select().from(generatedTextReports);
-
-    const records = {
-      report: decryptJson(dataKey, report.encryptedContent, v.unknown()),
-      modelCallCounts: await connection.select().from(modelCallCounts),
-      pushDevices: await connection.select().from(pushDevices),
-      verseTexts: await listVerseTexts(connection, 'ESV'),
-      signInToken: await consumeSignInToken(database, fixture.nonce, clock.getCurrentTime()),
-      pendingRevocations: await listPendingRevocations(database),
-      grant: await deleteUser(database, USER_ID),
-    };
-
-    expect(records).toMatchObject({
-      report: { ref: parseRefKey('PSA 23:1'), text: expect.stringContaining('Lord, I am here.') },
-      modelCallCounts: [{ utcDate: '2027-01-09', callCount: 4 }],
-      pushDevices: [{ enabled: true }],
-      verseTexts: [fixture.licensedText],
-      signInToken: { type: 'nonce' },
-      pendingRevocations: [{ grant: GRANT }],
-      grant: GRANT,
-    });
+  it.each([
+    {
+      name: 'reports',
+      read: ({ database }) => listGeneratedTextReports(database),
+      expected: [
+        { ref: parseRefKey('PSA 23:1'), text: expect.stringContaining('Lord, I am here.') },
+      ],
+    },
+    {
+      name: 'model call counts',
+      read: ({ database }) => database.connection.select().from(modelCallCounts),
+      expected: [{ utcDate: '2027-01-09', callCount: 4 }],
+    },
+    {
+      name: 'push devices',
+      read: ({ database }) => database.connection.select().from(pushDevices),
+      expected: [{ enabled: true }],
+    },
+    {
+      name: 'licensed texts',
+      read: ({ database }) => listVerseTexts(database.connection, 'ESV'),
+      expected: [fixture.licensedText],
+    },
+    {
+      name: 'sign-in token',
+      read: ({ database, clock }) =>
+        consumeSignInToken(database, fixture.nonce, clock.getCurrentTime()),
+      expected: { type: 'nonce' },
+    },
+    {
+      name: 'pending revocations',
+      read: ({ database }) => listPendingRevocations(database),
+      expected: [{ grant: GRANT }],
+    },
+    { name: 'Apple grant', read: ({ database }) => deleteUser(database, USER_ID), expected: GRANT },
+  ])('returns its $name', async ({ read, expected }) => {
+    expect(await read(await openFixture())).toMatchObject(expected);
   });
 
   it('accepts its session', async () => {
@@ -115,5 +126,16 @@ describe('a database at format version 1', () => {
 
     const changes = await pullAllChanges(dependencies);
     expect(JSON.stringify(changes)).not.toContain('"pending"');
+  });
+
+  it('finishes its waiting scheduled daily verse', async () => {
+    const dependencies = await openFixture();
+
+    await runOnce({ ...createRunnerOptions(dependencies, TASKS), schema: JOB_SCHEMAS.batch });
+
+    const { dailyVerses } = await pullAllChanges(dependencies);
+    expect(dailyVerses).toContainEqual(
+      expect.objectContaining({ localDate: '2027-01-10', state: 'ready' }),
+    );
   });
 });
