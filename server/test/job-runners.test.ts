@@ -8,21 +8,24 @@ import { setUpTestServer } from './support/test-server';
 const { database, dependencies, listJobs } = await setUpTestServer();
 const { connection, pool } = database;
 
+const BATCH_CONCURRENCY = 150;
 const ENQUEUE_FUNCTIONS = { interactive: enqueueJobs, batch: enqueueBatchJobs };
 
 const buildPayloads = (jobCount) =>
   Array.from({ length: jobCount }, (_, index) => ({ userId: `user-${index}` }));
 
-/** Starts runners whose jobs emit their task name, then wait for finishJobs. */
+/** Starts runners whose jobs wait for finishJobs. */
 function startBlockingRunners() {
   const events = new EventEmitter();
   const finishRequest = once(events, 'finish');
   const finishJobs = () => events.emit('finish');
+  const startCounts = { interactive: 0, batch: 0 };
   const tasks = ['interactive', 'batch'].map((runner) => ({
     name: runner,
     runner,
     async run() {
-      events.emit(runner);
+      startCounts[runner] += 1;
+      events.emit('start');
       await finishRequest;
     },
   }));
@@ -31,25 +34,23 @@ function startBlockingRunners() {
     finishJobs();
     return stopRunners();
   });
-  const startJobs = (taskName, jobCount) =>
-    Promise.all([
-      once(events, taskName),
-      ENQUEUE_FUNCTIONS[taskName](connection, taskName, buildPayloads(jobCount)),
-    ]);
-  return { startJobs, finishJobs, stopRunners };
+
+  /** Enqueues jobCount jobs, and resolves when startCount of them have started. */
+  async function startJobs(taskName, jobCount, startCount = jobCount) {
+    await ENQUEUE_FUNCTIONS[taskName](connection, taskName, buildPayloads(jobCount));
+    while (startCounts[taskName] < startCount) await once(events, 'start');
+  }
+  return { startCounts, startJobs, finishJobs, stopRunners };
 }
 
 describe('startJobRunners', () => {
   it('starts an interactive job while a batch occupies its runner', async () => {
-    const { startJobs } = startBlockingRunners();
-    await startJobs('batch', 100);
+    const { startCounts, startJobs } = startBlockingRunners();
+    await startJobs('batch', 2 * BATCH_CONCURRENCY, BATCH_CONCURRENCY);
 
     await startJobs('interactive', 1);
 
-    expect((await listJobs()).at(-1)).toMatchObject({
-      task_identifier: 'interactive',
-      attempts: 1,
-    });
+    expect(startCounts).toEqual({ interactive: 1, batch: BATCH_CONCURRENCY });
   });
 
   it('completes a running job before it stops', async () => {
