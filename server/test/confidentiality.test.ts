@@ -106,7 +106,7 @@ describe('a failed statement in a procedure', () => {
       database.pool.query('alter table saved_verses drop constraint always_fails'),
     );
     const { api, syncEpoch } = await createTestUser();
-    const record = buildSavedVerse({ note: SENTINEL });
+    const record = buildSavedVerse({ ref: parseRefKey('PSA 23:1'), note: SENTINEL });
     return api.saved.toggle.mutate({ syncEpoch, record }).catch((error) => error);
   }
 
@@ -141,8 +141,13 @@ describe('a failed statement in a job', () => {
     await runOnce(
       createRunnerOptions(dependencies, [{ name: 'failingTask', runner: 'batch', run }]),
     );
-    expect(await server.listJobs()).toMatchObject([{ last_error: 'Task failingTask failed' }]);
   }
+
+  it('is stored as a failure of its task', async () => {
+    await runFailingJob();
+
+    expect(await server.listJobs()).toMatchObject([{ last_error: 'Task failingTask failed' }]);
+  });
 
   it('is logged without its parameters', async () => {
     await runFailingJob();

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { text as readText } from 'node:stream/consumers';
 import { onTestFinished, vi } from 'vitest';
 
-export interface CannedResponse {
+export interface StubResponse {
   status?: number;
   headers?: Record<string, string>;
   body: unknown;
@@ -17,20 +17,18 @@ interface RecordedRequest {
 }
 
 /** Sends responses in order and leaves later requests unanswered. Closes when the test ends. */
-export async function startLocalHttpServer(
-  responses: (CannedResponse | Promise<CannedResponse>)[],
-) {
+export async function startLocalHttpServer(responses: (StubResponse | Promise<StubResponse>)[]) {
   const requests: RecordedRequest[] = [];
   const server = createServer(async (request, response) => {
     const body = await readText(request);
     requests.push({ url: new URL(request.url ?? '', baseUrl), headers: request.headers, body });
-    const cannedResponse = await responses[requests.length - 1];
-    if (!cannedResponse) return;
-    response.writeHead(cannedResponse.status ?? 200, {
+    const stubResponse = await responses[requests.length - 1];
+    if (!stubResponse) return;
+    response.writeHead(stubResponse.status ?? 200, {
       'content-type': 'application/json',
-      ...cannedResponse.headers,
+      ...stubResponse.headers,
     });
-    response.end(JSON.stringify(cannedResponse.body));
+    response.end(JSON.stringify(stubResponse.body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;

@@ -3,7 +3,7 @@ import type { Settings } from '@faith-journal/domain/users/user';
 import { describe, expect, it } from 'vitest';
 import { createAnthropicTextModel } from '../src/adapters/anthropic-text-model';
 import { FIXED_REF_KEYS } from './fake-text-model';
-import { startLocalHttpServer, type CannedResponse } from './local-http-server';
+import { startLocalHttpServer, type StubResponse } from './local-http-server';
 import { buildMessageResponse, buildPassagesResponse } from './model-responses';
 import { buildPendingEntry } from './support/build-records';
 import { setUpTestServer } from './support/test-server';
@@ -18,7 +18,7 @@ const INVALID_REF_RESPONSE = buildMessageResponse(
 );
 
 async function runRecommendationJob(
-  responses: CannedResponse[],
+  responses: StubResponse[],
   aiConsent: Settings['aiConsent'] = 'granted',
   entry = buildPendingEntry(),
 ) {

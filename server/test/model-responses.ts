@@ -1,7 +1,7 @@
 import { buildCandidates } from './fake-text-model';
-import type { CannedResponse } from './local-http-server';
+import type { StubResponse } from './local-http-server';
 
-export function buildMessageResponse(text: string, stopReason = 'end_turn'): CannedResponse {
+export function buildMessageResponse(text: string, stopReason = 'end_turn'): StubResponse {
   return {
     body: {
       id: 'msg_test',
@@ -16,11 +16,11 @@ export function buildMessageResponse(text: string, stopReason = 'end_turn'): Can
   };
 }
 
-export function buildPassagesResponse(refKeys: string[]): CannedResponse {
+export function buildPassagesResponse(refKeys: string[]): StubResponse {
   return buildMessageResponse(JSON.stringify({ passages: buildCandidates(refKeys) }));
 }
 
-export function buildErrorResponse(status: number): CannedResponse {
+export function buildErrorResponse(status: number): StubResponse {
   return {
     status,
     headers: { 'retry-after-ms': '1' },

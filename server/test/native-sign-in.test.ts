@@ -103,7 +103,7 @@ describe('auth.signInWithApple', () => {
   });
 });
 
-it("does not call a token invalid when Apple's keys are unavailable", async () => {
+it("rejects instead of returning null when Apple's keys are unavailable", async () => {
   const { baseUrl } = await startLocalHttpServer([{ status: 503, body: {} }]);
   const identityProvider = createAppleIdentityProvider({ ...apple.adapterOptions, baseUrl });
   const { identityToken } = await buildSignInRequest();

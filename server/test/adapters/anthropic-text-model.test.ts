@@ -3,7 +3,7 @@ import { buildEntry } from '@faith-journal/domain/test/build-entry';
 import { describe, expect, it } from 'vitest';
 import { createAnthropicTextModel } from '../../src/adapters/anthropic-text-model';
 import { buildCandidates, FIXED_REF_KEYS, FIXED_TEXTS } from '../fake-text-model';
-import { mockAbortTimeout, startLocalHttpServer, type CannedResponse } from '../local-http-server';
+import { mockAbortTimeout, startLocalHttpServer, type StubResponse } from '../local-http-server';
 import {
   buildErrorResponse,
   buildMessageResponse,
@@ -12,7 +12,7 @@ import {
 
 const VALID_RESPONSE = buildPassagesResponse(FIXED_REF_KEYS);
 
-async function createTestModel(...responses: CannedResponse[]) {
+async function createTestModel(...responses: StubResponse[]) {
   const server = await startLocalHttpServer(responses);
   return {
     server,

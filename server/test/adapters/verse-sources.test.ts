@@ -3,11 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { createApiBibleVerseSource } from '../../src/adapters/api-bible-verse-source';
 import { createVerseSources } from '../../src/adapters/create-verse-sources';
 import { createEsvVerseSource } from '../../src/adapters/esv-verse-source';
-import { mockAbortTimeout, startLocalHttpServer, type CannedResponse } from '../local-http-server';
+import { mockAbortTimeout, startLocalHttpServer, type StubResponse } from '../local-http-server';
 
 const REF = parseRefKey('PHP 4:6-7');
 
-async function createTestSources(...responses: CannedResponse[]) {
+async function createTestSources(...responses: StubResponse[]) {
   const server = await startLocalHttpServer(responses);
   const options = { apiKey: 'test-key', baseUrl: server.baseUrl };
   const sources = {

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
 import type { Entry } from '@faith-journal/domain/entries/entry';
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
-import type { SavedVerse } from '@faith-journal/domain/verses/saved-verse';
+
+export { buildSavedVerse } from '@faith-journal/domain/test/build-saved-verse';
 
 export const RECOMMENDATIONS = ['PSA 23:1', 'JHN 14:27', 'MAT 11:28-30'].map((refKey) => ({
   ref: parseRefKey(refKey),
@@ -21,16 +22,6 @@ export const UNUSUAL_TEXTS = [
 
 export function buildPendingEntry(overrides: Partial<Entry> = {}) {
   return buildEntry({ isModelEligible: true, recState: 'pending', ...overrides });
-}
-
-export function buildSavedVerse(overrides: Partial<SavedVerse> = {}): SavedVerse {
-  return {
-    ref: parseRefKey('PSA 23:1'),
-    writeIds: [randomUUID()],
-    note: 'Read at the hospital',
-    savedAt: '2027-01-09T15:00:00.000Z',
-    ...overrides,
-  };
 }
 
 /** Returns the next version of an entry or a saved verse. */

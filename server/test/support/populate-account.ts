@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
 import { beforeEach } from 'vitest';
 import { buildSavedVerse, RECOMMENDATIONS } from './build-records';
@@ -10,7 +11,7 @@ export async function createPopulatedUser({ createTestUser, runJobs }, text = 'P
   const { api, syncEpoch } = user;
   const recommendations = RECOMMENDATIONS.map(({ ref }) => ({ ref, reason: text }));
   const entry = buildEntry({ text, recommendations, isModelEligible: true, recState: 'failed' });
-  const savedVerse = buildSavedVerse({ note: text });
+  const savedVerse = buildSavedVerse({ ref: parseRefKey('PSA 23:1'), note: text });
   const textKey = { localDate: entry.localDate, ref: savedVerse.ref, kind: 'prayer' };
 
   await api.entries.create.mutate({ syncEpoch, entry });
