@@ -2,6 +2,7 @@ import { addDays } from '@faith-journal/domain/calendar/local-date';
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { calculateTrendLine } from '../../src/features/insights/plot-layout';
 import { advanceTime, createTestApp, pressControl, runAction } from '../app/render-app';
 import { MODEL_RECOMMENDATIONS } from '../fakes/server-jobs';
 
@@ -132,6 +133,33 @@ describe('daily mood chart', () => {
   });
 });
 
+describe('trend line', () => {
+  it.each([
+    { dayCount: 30, isShown: false },
+    { dayCount: 31, isShown: true },
+  ])('is shown only on a dense chart: %j', async ({ dayCount, isShown }) => {
+    await openInsights(
+      Array.from({ length: dayCount }, (_, ageDays) =>
+        buildEntry({ localDate: addDays('2027-01-09', -ageDays) }),
+      ),
+    );
+
+    await pressControl('90 days', 'tab');
+
+    expect(screen.queryByText('7-day average') !== null).toBe(isShown);
+  });
+
+  it('averages the points within three days of each date', () => {
+    const points = [
+      { dayIndex: 0, x: 0, y: 10 },
+      { dayIndex: 3, x: 30, y: 30 },
+      { dayIndex: 7, x: 70, y: 90 },
+    ];
+
+    expect(calculateTrendLine(points).map(({ y }) => y)).toEqual([20, 20, 90]);
+  });
+});
+
 it('lists the five most frequent tags', async () => {
   await openInsights(WEEK_ENTRIES);
 
@@ -195,17 +223,27 @@ describe('With you on hard days', () => {
     expect(screen.queryByText(title)).toBeNull();
   });
 
-  it('does not delay the charts while the journal is parsed', async () => {
+  /** Advances no timer, so only the first chunk of the journal is parsed. */
+  async function openInsightsDuringParse() {
     const oldEntries = Array.from({ length: 300 }, () => buildOldEntry(2));
     const app = createTestApp({ entries: [...WEEK_ENTRIES, ...oldEntries] });
     saveVerse(app);
     await app.startApp();
-
     fireEvent.press(screen.getByRole('tab', { name: 'Insights' }));
+  }
+
+  it('does not delay the charts while the journal is parsed', async () => {
+    await openInsightsDuringParse();
 
     expect(screen.getAllByTestId('mood-point')).toHaveLength(4);
     expect(screen.queryByText(title)).toBeNull();
+  });
+
+  it('appears once a long journal is parsed', async () => {
+    await openInsightsDuringParse();
+
     await advanceTime(1000);
+
     expect(screen.getByText(title)).toBeOnTheScreen();
   });
 });

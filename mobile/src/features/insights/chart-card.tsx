@@ -25,7 +25,7 @@ export function ChartCard({
   const isLargeText = useLargeText();
   return (
     <Card style={styles.column}>
-      <View style={isLargeText ? styles.column : styles.headerRow}>
+      <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
         <AppText role="heading" variant="label" style={styles.title}>
           {title}
         </AppText>
@@ -50,5 +50,6 @@ export function ChartCard({
 const styles = StyleSheet.create({
   column: { gap: spacing.md },
   title: { flexShrink: 1 },
-  headerRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  header: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  wrappingHeader: { flexWrap: 'wrap', alignItems: 'center' },
 });

@@ -7,14 +7,24 @@ import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-nativ
 import { MoodFace } from '../../ui/mood-face';
 import { getMoodPalette } from '../../ui/mood-palette';
 import { useTheme } from '../../ui/theme';
-import { PLOT_HEIGHT, PLOT_INSET, PLOT_START_X, scaleMood, type PlotPoint } from './plot-layout';
+import {
+  PLOT_HEIGHT,
+  PLOT_INSET,
+  PLOT_START_X,
+  scaleMood,
+  type PlotPoint,
+  type Position,
+} from './plot-layout';
 
 const AXIS_MOODS = [MIN_MOOD, 5, MAX_MOOD];
 const AXIS_FACE_SIZE = 20;
-const POINT_RADII: Record<InsightsRange, number> = { 7: 5, 30: 3.2, 90: 1.8 };
-const LINE_WIDTHS: Record<InsightsRange, number> = { 7: 2.2, 30: 1.8, 90: 1.1 };
+const POINT_RADII: Record<InsightsRange, number> = { 7: 5, 30: 3.2, 90: 2.4 };
+const LINE_WIDTHS: Record<InsightsRange, number> = { 7: 2.2, 30: 1.8, 90: 1 };
+const TREND_LINE_WIDTH = 2.6;
+/** The daily line recedes behind a trend line. */
+const DIMMED_STROKE_OPACITY = 0.25;
 
-const buildAreaPath = area<PlotPoint>()
+const buildAreaPath = area<Position>()
   .x((point) => point.x)
   .y0(scaleMood(MIN_MOOD))
   .y1((point) => point.y)
@@ -23,15 +33,23 @@ const buildLinePath = buildAreaPath.lineY1();
 
 interface MoodPlotProps {
   points: readonly PlotPoint[];
+  trendLine: readonly Position[] | null;
   selectedPoint: PlotPoint;
   days: InsightsRange;
   width: number;
 }
 
-export function MoodPlot({ points, selectedPoint, days, width }: MoodPlotProps): ReactElement {
+export function MoodPlot({
+  points,
+  trendLine,
+  selectedPoint,
+  days,
+  width,
+}: MoodPlotProps): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
   const { x, y } = selectedPoint;
+  const strokeOpacity = trendLine ? DIMMED_STROKE_OPACITY : 1;
   return (
     <View>
       <Svg width={width} height={PLOT_HEIGHT}>
@@ -51,7 +69,7 @@ export function MoodPlot({ points, selectedPoint, days, width }: MoodPlotProps):
             stroke={colors.border}
           />
         ))}
-        <Path d={buildAreaPath(points) ?? ''} fill={`url(#${gradientId})`} />
+        <Path d={buildAreaPath(trendLine ?? points) ?? ''} fill={`url(#${gradientId})`} />
         <Line
           x1={x}
           x2={x}
@@ -64,6 +82,7 @@ export function MoodPlot({ points, selectedPoint, days, width }: MoodPlotProps):
           d={buildLinePath(points) ?? ''}
           fill="none"
           stroke={colors.primary}
+          strokeOpacity={strokeOpacity}
           strokeWidth={LINE_WIDTHS[days]}
         />
         {points.map((point) => (
@@ -75,8 +94,18 @@ export function MoodPlot({ points, selectedPoint, days, width }: MoodPlotProps):
             r={POINT_RADII[days]}
             fill={getMoodPalette(point.averageMood).color}
             stroke={colors.primary}
+            strokeOpacity={strokeOpacity}
           />
         ))}
+        {trendLine && (
+          <Path
+            d={buildLinePath(trendLine) ?? ''}
+            fill="none"
+            stroke={colors.primary}
+            strokeLinecap="round"
+            strokeWidth={TREND_LINE_WIDTH}
+          />
+        )}
         <Circle cx={x} cy={y} r={PLOT_INSET} fill={colors.primary} opacity={0.18} />
         <Circle
           cx={x}

@@ -9,10 +9,16 @@ export const PLOT_HEIGHT = 140;
 export const PLOT_INSET = 10;
 /** The x of the first date, right of the mood axis. */
 export const PLOT_START_X = 32;
+export const TREND_WINDOW_DAYS = 7;
 
-export interface PlotPoint extends DailyMood {
+export interface Position {
   x: number;
   y: number;
+}
+
+export interface PlotPoint extends DailyMood, Position {
+  /** Days since the start of the range. */
+  dayIndex: number;
 }
 
 export const scaleMood = scaleLinear([MIN_MOOD, MAX_MOOD], [PLOT_HEIGHT - PLOT_INSET, PLOT_INSET]);
@@ -23,11 +29,20 @@ export function calculatePlotPoints(
   width: number,
 ): PlotPoint[] {
   const scaleDayIndex = scaleLinear([0, days - 1], [PLOT_START_X, width - PLOT_INSET]);
-  return dailyMoods.map((day) => ({
-    ...day,
-    x: scaleDayIndex(countDaysBetween(startDate, day.localDate)),
-    y: scaleMood(day.averageMood),
-  }));
+  return dailyMoods.map((day) => {
+    const dayIndex = countDaysBetween(startDate, day.localDate);
+    return { ...day, dayIndex, x: scaleDayIndex(dayIndex), y: scaleMood(day.averageMood) };
+  });
+}
+
+/** Returns the moving average of points, over the TREND_WINDOW_DAYS dates centred on each. */
+export function calculateTrendLine(points: readonly PlotPoint[]): Position[] {
+  return points.map(({ x, dayIndex }) => {
+    const windowPoints = points.filter(
+      (point) => Math.abs(point.dayIndex - dayIndex) < TREND_WINDOW_DAYS / 2,
+    );
+    return { x, y: windowPoints.reduce((sum, { y }) => sum + y, 0) / windowPoints.length };
+  });
 }
 
 /** points must not be empty. */

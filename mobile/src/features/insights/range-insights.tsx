@@ -26,7 +26,7 @@ export function RangeInsights({ days }: { days: InsightsRange }): ReactElement {
   if (!insights.hasEnoughEntries) {
     return (
       <EmptyState
-        sceneKey="vineyard"
+        sceneKey="mountainVillage"
         title="Check in a few more days to see patterns."
         message={describeEntryCount(insights)}
       >

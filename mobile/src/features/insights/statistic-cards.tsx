@@ -9,6 +9,9 @@ import { Card } from '../../ui/card';
 import { spacing } from '../../ui/tokens';
 import { useLargeText } from '../../ui/use-large-text';
 
+/** Keeps the suffix smaller than the value, which grows less than a caption does. */
+const MAX_SUFFIX_FONT_SCALE = 1.7;
+
 interface StatisticCardProps {
   title: string;
   value: string;
@@ -30,7 +33,7 @@ function StatisticCard({ title, value, suffix, spokenValue }: StatisticCardProps
       </AppText>
       <View style={styles.valueRow}>
         <AppText variant="display">{value}</AppText>
-        <AppText variant="caption" color="accent">
+        <AppText variant="caption" color="accent" maxFontSizeMultiplier={MAX_SUFFIX_FONT_SCALE}>
           {suffix}
         </AppText>
       </View>
@@ -66,12 +69,12 @@ export function StatisticCards({ insights }: { insights: Insights }): ReactEleme
 const styles = StyleSheet.create({
   cards: { gap: spacing.md },
   row: { flexDirection: 'row' },
-  card: { gap: spacing.xs, paddingBottom: spacing.sm },
+  card: { gap: spacing.xs, paddingRight: spacing.xs, paddingBottom: spacing.sm },
   equalWidth: { flex: 1 },
   valueRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: spacing.sm,
+    columnGap: 6,
   },
 });
