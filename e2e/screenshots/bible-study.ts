@@ -53,7 +53,7 @@ test('list', async ({ page, openApp, captureScreen }) => {
 
 test('joined note', async ({ page, openApp, device, captureScreen }) => {
   const note = joinNotes(NOTE.repeat(8), 'Mom had this on her fridge. '.repeat(20));
-  await openApp({ savedVerses: buildSavedVerses({ '1TH 5:16-17': note }) });
+  await openApp({ savedVerses: buildSavedVerses({ '1TH 5:16-17': note, 'PSA 34:18': null }) });
   await pressTab(page, 'Bible Study');
   await page.getByRole('button', { name: 'Edit your note' }).click();
   await captureScreen('joined-note');

@@ -35,7 +35,7 @@ function OrphanedDraftCard({ draft }: { draft: NoteDraft }): ReactElement {
   return (
     <Card tone="accent" style={styles.card}>
       <AppText role="heading" variant="overline" color="accent">
-        {`Draft · ${reference}`}
+        {`${reference} · draft`}
       </AppText>
       <AppText variant="reading" numberOfLines={2}>
         {createExcerpt(draft.text)}

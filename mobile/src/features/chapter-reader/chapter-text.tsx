@@ -9,9 +9,10 @@ import {
   type VerseRef,
 } from '@faith-journal/domain/bible/verse-ref';
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
 import { useSavedVerses } from '../../state/use-saved-verses';
 import { AppText } from '../../ui/app-text';
+import { createStylesHook } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { ChapterHeading } from './chapter-heading';
 import { VerseRow } from './verse-row';
@@ -37,6 +38,7 @@ export function ChapterText({
   onSelectVerse,
   onOpenVerse,
 }: ChapterTextProps): ReactElement {
+  const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const hasUserScrolled = useRef(false);
   const savedRefs = useSavedVerses()
@@ -58,6 +60,7 @@ export function ChapterText({
       onScrollBeginDrag={() => {
         hasUserScrolled.current = true;
       }}
+      style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
       <ChapterHeading chapterRef={chapterRef} />
@@ -86,7 +89,8 @@ export function ChapterText({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
+  scrollView: { marginTop: spacing.xs, borderTopWidth: 1, borderTopColor: colors.border },
   content: { paddingHorizontal: spacing.sm },
   credit: { paddingVertical: spacing.xxl },
-});
+}));

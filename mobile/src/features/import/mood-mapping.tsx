@@ -31,7 +31,7 @@ export function MoodMapping({
     <EntranceView style={styles.container}>
       <View style={styles.heading}>
         <AppText variant="overline" color="textMuted">
-          {`${stepLabel} · ${formatEntryCount(unknownMood.entryCount)}`}
+          {[stepLabel, formatEntryCount(unknownMood.entryCount)].join(isLargeText ? '\n' : ' · ')}
         </AppText>
         <AppText role="heading" variant="title">
           {question}

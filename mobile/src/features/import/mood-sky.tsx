@@ -1,13 +1,14 @@
 import { getMoodLabel, MAX_MOOD } from '@faith-journal/domain/entries/mood';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
 import { AppText } from '../../ui/app-text';
 import { Hills } from '../../ui/hills';
 import { MoodFace } from '../../ui/mood-face';
 import { getMoodPalette } from '../../ui/mood-palette';
 import { useReduceMotion } from '../../ui/reduce-motion';
+import { createStylesHook } from '../../ui/theme';
 import { radius, sceneColors, spacing } from '../../ui/tokens';
 import { useSmallWindow } from '../../ui/use-small-window';
 
@@ -20,6 +21,7 @@ const RISE_TRANSITION: CSSTransitionProperties = {
 
 /** The chosen face as a sun, which stands higher for a higher mood. */
 export function MoodSky({ mood }: { mood: number | undefined }): ReactElement {
+  const styles = useStyles();
   const skyMood = mood ?? PLACEHOLDER_MOOD;
   const palette = getMoodPalette(skyMood);
   const { skyColors, groundColor } = palette;
@@ -51,8 +53,14 @@ export function MoodSky({ mood }: { mood: number | undefined }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, overflow: 'hidden', borderRadius: radius.hero },
+const useStyles = createStylesHook(({ colors }) => ({
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radius.hero,
+    // The lowest moods have the colour of the dark theme's background.
+    boxShadow: `0 0 0 1px ${colors.border}`,
+  },
   sky: { flexGrow: 1, alignItems: 'center', paddingTop: spacing.sm },
   halo: {
     padding: spacing.sm,
@@ -68,4 +76,4 @@ const styles = StyleSheet.create({
   // The 1 pt overlap hides the seam between the hills and the ground.
   hills: { position: 'absolute', right: 0, bottom: -1, left: 0 },
   label: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
-});
+}));

@@ -55,7 +55,7 @@ export function PlanPreview({
         {unknownMoods.length > 0 && (
           <InfoRow
             icon={SlidersHorizontal}
-            label={`${formatCount(unknownMoods.length, 'mood')} to place`}
+            label={`${formatCount(unknownMoods.length, 'mood')} to match`}
             description="Next, you choose a face for each mood name that this app doesn’t know."
           />
         )}
@@ -69,7 +69,7 @@ export function PlanPreview({
         {continuationCount > 0 && (
           <InfoRow
             icon={Scissors}
-            label={`Includes ${formatEntryCount(continuationCount)} from long notes`}
+            label={`Long notes add ${formatEntryCount(continuationCount)}`}
             description={`A note over ${formatInteger(MAX_ENTRY_TEXT_LENGTH)} characters continues in another entry.`}
           />
         )}

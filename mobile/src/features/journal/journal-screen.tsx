@@ -32,7 +32,7 @@ export function JournalScreen({ navigation }: TabScreenProps<'Journal'>): ReactE
     return (
       <ScrollScreen header={header}>
         <EmptyState
-          sceneKey="wheatFarm"
+          sceneKey="desertRoad"
           title="Your first page is waiting."
           message="Every check-in is kept here, with the verses that came with it."
         >

@@ -1,4 +1,8 @@
-import { formatMonth, getYear } from '@faith-journal/domain/calendar/format-date';
+import {
+  formatMonth,
+  getShortMonthName,
+  getYear,
+} from '@faith-journal/domain/calendar/format-date';
 import {
   addMonths,
   getLocalMonth,
@@ -17,6 +21,7 @@ import { Card } from '../../ui/card';
 import { PeriodStepper } from '../../ui/period-stepper';
 import { useTheme } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
+import { useLargeText } from '../../ui/use-large-text';
 import { MAX_CALENDAR_FONT_SCALE } from './calendar-cell';
 import { MIN_GRID_WIDTH } from './month-grid';
 import { MonthPicker } from './month-picker';
@@ -33,6 +38,7 @@ interface MonthCardProps {
 
 export function MonthCard({ month, onChange, children }: MonthCardProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useLargeText();
   const today = useToday();
   const oldestDate = useOldestEntryDate() ?? today;
   const firstYear = Math.min(getYear(oldestDate), getYear(today) - MIN_YEAR_COUNT + 1);
@@ -60,7 +66,7 @@ export function MonthCard({ month, onChange, children }: MonthCardProps): ReactE
             maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
             style={styles.title}
           >
-            {title}
+            {isLargeText ? `${getShortMonthName(month)} ${getYear(month)}` : title}
           </AppText>
           <Chevron size={18} color={colors.primary} />
         </AppPressable>

@@ -65,6 +65,11 @@ export function ShareSheet({ passage, settingIndex, onClose }: ShareSheetProps):
         <BundledTranslationControl value={translation} onChange={setTranslation} />
         <IconButton icon={X} label="Close" variant="soft" onPress={onClose} />
       </View>
+      {passage.verseText.copyright !== null && (
+        <AppText variant="caption" color="textMuted">
+          The {passage.translation} can’t be shared, as it’s under copyright.
+        </AppText>
+      )}
       <View style={styles.preview}>
         <VersePicture
           viewRef={pictureRef}
@@ -73,11 +78,6 @@ export function ShareSheet({ passage, settingIndex, onClose }: ShareSheetProps):
           settingIndex={settingIndex}
         />
       </View>
-      {passage.verseText.copyright !== null && (
-        <AppText variant="caption" color="textMuted" isCentered>
-          The {passage.translation} can’t be shared, as it’s under copyright.
-        </AppText>
-      )}
     </BottomSheet>
   );
 }
