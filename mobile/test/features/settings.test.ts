@@ -47,7 +47,7 @@ describe('AI consent', () => {
     expect(app.server.getUser().aiConsent).toBe('granted');
   });
 
-  it('is withdrawn without a question', async () => {
+  it('is withdrawn without a confirmation', async () => {
     const app = await toggleConsent('granted');
 
     expect(app.server.getUser().aiConsent).toBe('declined');
@@ -82,12 +82,19 @@ describe('sign-out', () => {
     );
   }
 
-  it('erases the store after confirmation', async () => {
+  it('asks for a plain confirmation when everything has synced', async () => {
     const app = await renderApp({ entries: [buildEntry()] });
 
     await openSettingsPage('Sign out');
 
     expectConfirmation(app, 'Sign out');
+  });
+
+  it('erases the store after confirmation', async () => {
+    const app = await renderApp({ entries: [buildEntry()] });
+
+    await openSettingsPage('Sign out');
+
     expect(app.accountStores.hasStore(USER_ID)).toBe(false);
   });
 
@@ -140,6 +147,11 @@ describe('account deletion', () => {
     await confirmDeletion(text);
 
     expect(app.server.listEntries()).toEqual([]);
+  });
+
+  it('signs out', async () => {
+    await confirmDeletion();
+
     expect(screen.getByRole('button', { name: 'Sign in with Apple' })).toBeOnTheScreen();
   });
 
@@ -170,8 +182,15 @@ describe('account deletion', () => {
 
     await confirmDeletion();
 
-    expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
     expect(app.accountStores.hasStore(USER_ID)).toBe(true);
+  });
+
+  it('asks for a connection while offline', async () => {
+    app.network.setOffline(true);
+
+    await confirmDeletion();
+
+    expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
   });
 
   it('succeeds on a retry after reconnecting', async () => {
@@ -200,7 +219,7 @@ describe('account deletion', () => {
   });
 });
 
-it('says so when a setting cannot be stored', async () => {
+it('shows an error when a setting cannot be stored', async () => {
   const app = await renderApp();
   await openSettingsPage('Theme, System');
   app.accountStores.getStore(USER_ID).setWriteLimit(0);
