@@ -104,6 +104,26 @@ describe('tags step', () => {
     expect(screen.getAllByRole('checkbox', { disabled: true, checked: false })).toHaveLength(19);
     expect(screen.getAllByRole('checkbox', { disabled: false, checked: true })).toHaveLength(5);
   });
+
+  it('clears a tag on its second press', async () => {
+    await openCheckIn();
+    await pressControl('Continue');
+    await pressControl('Sad', 'checkbox');
+
+    await pressControl('Sad', 'checkbox');
+
+    expect(screen.getByRole('checkbox', { name: 'Sad' })).not.toBeChecked();
+  });
+
+  it('selects five of six tags that are pressed before a render', async () => {
+    await openCheckIn();
+    await pressControl('Continue');
+    const chips = screen.getAllByRole('checkbox').slice(0, 6);
+
+    await runAction(() => chips.forEach((chip) => fireEvent.press(chip)));
+
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(5);
+  });
 });
 
 describe('text step', () => {

@@ -55,12 +55,7 @@ export function CheckInScreen({ navigation, route }: StackScreenProps<'CheckIn'>
     />
   );
   return step === 'tags' ? (
-    <TagsStep
-      header={header}
-      draft={draft}
-      onChange={updateDraft}
-      onContinue={() => openStep('text')}
-    />
+    <TagsStep header={header} editor={editor} onContinue={() => openStep('text')} />
   ) : (
     <TextStep
       header={header}

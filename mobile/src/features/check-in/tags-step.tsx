@@ -1,24 +1,23 @@
 import {
-  getTagLabel,
   TAGS_BY_VALENCE,
   type EmotionTag,
   type Valence,
 } from '@faith-journal/domain/entries/emotion-tags';
 import { MAX_TAG_COUNT } from '@faith-journal/domain/entries/entry';
 import { getMoodValence } from '@faith-journal/domain/entries/mood-valence';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StepTitle } from '../../components/step-title';
 import { useDependencies } from '../../state/dependencies-context';
 import { useAnnouncement } from '../../state/use-announcement';
-import type { Draft, DraftEditor } from '../../state/use-drafts';
+import type { DraftEditor } from '../../state/use-drafts';
 import { AppText, MAX_FONT_SCALES } from '../../ui/app-text';
 import { Button } from '../../ui/button';
-import { Chip } from '../../ui/chip';
 import { EntranceView } from '../../ui/entrance-view';
 import { MoodFace } from '../../ui/mood-face';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { spacing } from '../../ui/tokens';
+import { TagChip } from './tag-chip';
 
 const GROUP_TITLES: Record<Valence, string> = {
   negative: 'Heavy',
@@ -33,23 +32,30 @@ const GROUP_ORDER_BY_MOOD_VALENCE: Record<Valence, Valence[]> = {
 
 interface TagsStepProps {
   header: ReactNode;
-  draft: Draft;
-  onChange: DraftEditor['updateDraft'];
+  editor: DraftEditor;
   onContinue: () => void;
 }
 
-export function TagsStep({ header, draft, onChange, onContinue }: TagsStepProps): ReactElement {
+export function TagsStep({ header, editor, onContinue }: TagsStepProps): ReactElement {
   const { haptics } = useDependencies();
+  const { draft, getLatestDraft, updateDraft } = editor;
   const { mood, tags } = draft;
   const isAtLimit = tags.length >= MAX_TAG_COUNT;
   const countLabel = `${tags.length} of ${MAX_TAG_COUNT} chosen`;
   useAnnouncement(isAtLimit ? countLabel : null);
 
-  function toggleTag(tag: EmotionTag): void {
-    haptics.playSelection();
-    const otherTags = tags.filter((selectedTag) => selectedTag !== tag);
-    onChange({ tags: tags.includes(tag) ? otherTags : [...tags, tag] });
-  }
+  const toggleTag = useCallback(
+    (tag: EmotionTag): void => {
+      haptics.playSelection();
+      const latestTags = getLatestDraft().tags;
+      if (latestTags.includes(tag)) {
+        updateDraft({ tags: latestTags.filter((selectedTag) => selectedTag !== tag) });
+      } else if (latestTags.length < MAX_TAG_COUNT) {
+        updateDraft({ tags: [...latestTags, tag] });
+      }
+    },
+    [getLatestDraft, haptics, updateDraft],
+  );
 
   return (
     <ScrollScreen header={header} footer={<Button label="Continue" onPress={onContinue} />}>
@@ -69,13 +75,12 @@ export function TagsStep({ header, draft, onChange, onContinue }: TagsStepProps)
           </AppText>
           <View style={styles.chips}>
             {TAGS_BY_VALENCE[valence].map((tag) => (
-              <Chip
+              <TagChip
                 key={tag}
-                role="checkbox"
-                label={getTagLabel(tag)}
+                tag={tag}
                 isSelected={tags.includes(tag)}
                 isDisabled={isAtLimit && !tags.includes(tag)}
-                onPress={() => toggleTag(tag)}
+                onToggle={toggleTag}
               />
             ))}
           </View>
