@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, useWindowDimensions, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme, type ColorName } from './theme';
-import { sceneColors, SCREEN_PADDING, spacing, typography } from './tokens';
+import { sceneColors, typography } from './tokens';
+import { useFittingFontScale } from './use-fitting-font-scale';
 
 export type TextVariant = keyof typeof styles;
 
@@ -18,11 +19,6 @@ export const MAX_FONT_SCALES: Record<TextVariant, number> = {
   overline: 2.2,
 };
 
-/** The width of "unrighteousness." in Newsreader. */
-const LONG_WORD_WIDTH_EM = 7.15;
-/** The padding of a screen and of a card, on both sides. */
-const TOTAL_HORIZONTAL_PADDING = 2 * (SCREEN_PADDING + spacing.xl);
-
 const SCENE_TEXT_COLORS = {
   sceneText: sceneColors.text,
   sceneTextMuted: sceneColors.textMuted,
@@ -30,11 +26,6 @@ const SCENE_TEXT_COLORS = {
 };
 
 type TextColor = ColorName | keyof typeof SCENE_TEXT_COLORS;
-
-/** Returns the largest scale at which a long word fits on one line, and at least 1. */
-function calculateFittingFontScale(fontSize: number, windowWidth: number): number {
-  return Math.max((windowWidth - TOTAL_HORIZONTAL_PADDING) / (LONG_WORD_WIDTH_EM * fontSize), 1);
-}
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -53,7 +44,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const colors = { ...useTheme().colors, ...SCENE_TEXT_COLORS };
   const fontSize = StyleSheet.flatten([style]).fontSize ?? styles[variant].fontSize;
-  const fittingFontScale = calculateFittingFontScale(fontSize, useWindowDimensions().width);
+  const fittingFontScale = useFittingFontScale(fontSize);
   return (
     <Text
       maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, fittingFontScale)}

@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { MAX_FONT_SCALES } from './app-text';
 import { createStylesHook, useTheme } from './theme';
 import { typography } from './tokens';
+import { useFittingFontScale } from './use-fitting-font-scale';
 
 /**
  * A multiline input for the user's own words. It fills a ScrollScreen's free space and scrolls its
@@ -13,6 +14,7 @@ export function WritingInput(inputProps: ComponentPropsWithRef<typeof TextInput>
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const fittingFontScale = useFittingFontScale(typography.reading.fontSize);
   return (
     <TextInput
       multiline
@@ -20,7 +22,7 @@ export function WritingInput(inputProps: ComponentPropsWithRef<typeof TextInput>
       keyboardAppearance={scheme}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
-      maxFontSizeMultiplier={MAX_FONT_SCALES.label}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALES.label, fittingFontScale)}
       style={[styles.input, isKeyboardVisible && styles.inputAboveKeyboard]}
       {...inputProps}
     />

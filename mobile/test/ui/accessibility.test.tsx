@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions, Platform } from 'react-native';
 import { AppText } from '../../src/ui/app-text';
 import { TabList } from '../../src/ui/tab-list';
+import { WritingInput } from '../../src/ui/writing-input';
 import { renderWithTheme } from '../adapters/render-with-theme';
 
 describe('AppText', () => {
@@ -20,6 +21,16 @@ describe('AppText', () => {
     );
 
     expect(screen.root.props.maxFontSizeMultiplier).toBeCloseTo(expectedScale);
+  });
+});
+
+describe('WritingInput', () => {
+  it('limits its text to the scale at which a long word fits a narrow window', () => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), width: 320 } });
+
+    renderWithTheme(<WritingInput aria-label="Journal entry" />);
+
+    expect(screen.root.props.maxFontSizeMultiplier).toBeCloseTo(1.77);
   });
 });
 
