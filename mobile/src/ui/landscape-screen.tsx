@@ -2,12 +2,13 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Hills, HILLS_HEIGHT } from './hills';
+import { Hills } from './hills';
 import { getMoodPalette } from './mood-palette';
 import { Sky } from './sky';
 import { Stars } from './stars';
 import { SCREEN_PADDING, spacing } from './tokens';
 import { useBottomPadding } from './use-bottom-padding';
+import { useHillsHeight } from './use-hills-height';
 
 interface LandscapeScreenProps {
   /** Selects the colours. White text is readable on the skies of moods 1 to 5. */
@@ -34,17 +35,18 @@ export function LandscapeScreen({
   const palette = getMoodPalette(mood);
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const hillsHeight = useHillsHeight();
   const backgroundColor = palette.groundColor;
   return (
     <View style={[styles.screen, { backgroundColor }]}>
       <ScrollView ref={scrollViewRef} bounces={false} contentContainerStyle={styles.content}>
         <StatusBar style="light" />
-        <View style={[styles.sky, { paddingTop: insets.top }]}>
+        <View style={[styles.sky, { paddingTop: insets.top, paddingBottom: hillsHeight }]}>
           <Sky palette={palette} />
           <Stars opacity={horizonContent ? 0.4 : 1} />
           <View style={styles.horizon}>{horizonContent}</View>
           <View style={styles.horizon}>
-            <Hills palette={palette} />
+            <Hills palette={palette} height={hillsHeight} />
           </View>
           {skyContent}
         </View>
@@ -60,7 +62,7 @@ export function LandscapeScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1 },
-  sky: { flexGrow: 1, paddingBottom: HILLS_HEIGHT, overflow: 'hidden' },
+  sky: { flexGrow: 1, overflow: 'hidden' },
   horizon: { position: 'absolute', right: 0, bottom: 0, left: 0, alignItems: 'center' },
   // The negative margin hides the seam below the hills.
   ground: { gap: spacing.lg, marginTop: -1, paddingHorizontal: SCREEN_PADDING },

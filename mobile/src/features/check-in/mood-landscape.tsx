@@ -3,19 +3,19 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Hills, HILLS_HEIGHT } from '../../ui/hills';
+import { Hills } from '../../ui/hills';
 import type { MoodPalette } from '../../ui/mood-palette';
 import { Sky } from '../../ui/sky';
 import { Stars } from '../../ui/stars';
 import { SCREEN_PADDING, spacing } from '../../ui/tokens';
 import { useBottomPadding } from '../../ui/use-bottom-padding';
+import { useHillsHeight } from '../../ui/use-hills-height';
 import { useSmallWindow } from '../../ui/use-small-window';
 import { MoodCrossFade } from './mood-cross-fade';
 import { MoodSun } from './mood-sun';
 import { useMoodBackground } from './use-mood-background';
 
 const MIN_STARLESS_MOOD = 5;
-const SMALL_HILLS_HEIGHT = 60;
 const STARS = <Stars />;
 
 function renderSky(palette: MoodPalette): ReactElement {
@@ -41,8 +41,8 @@ export function MoodLandscape({
 }: MoodLandscapeProps): ReactElement {
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
-  const isSmallWindow = useSmallWindow();
-  const gap = isSmallWindow ? spacing.sm : spacing.xl;
+  const hillsHeight = useHillsHeight();
+  const gap = useSmallWindow() ? spacing.sm : spacing.xl;
   const groundStyle = useMoodBackground(animatedMood, 'groundColor');
   const starsStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedMood.get(), [MIN_MOOD + 1, MIN_STARLESS_MOOD], [1, 0], 'clamp'),
@@ -56,7 +56,7 @@ export function MoodLandscape({
         </View>
         {skyContent}
         <MoodSun animatedMood={animatedMood} />
-        <View style={{ height: isSmallWindow ? SMALL_HILLS_HEIGHT : HILLS_HEIGHT }}>
+        <View style={{ height: hillsHeight }}>
           <MoodCrossFade animatedMood={animatedMood} renderLayer={renderHills} />
         </View>
       </View>

@@ -46,13 +46,13 @@ export function MoodStep({ draft, onChange, onClose, onContinue }: MoodStepProps
         style={styles.heading}
         contentContainerStyle={styles.headingContent}
       >
+        <StepTitle
+          title={isToday ? 'How is your heart today?' : 'How was your heart that\u00a0day?'}
+          style={[styles.title, { color }]}
+        />
         <EntryDatePicker
           value={draft.localDate}
           onChange={(localDate) => onChange({ localDate })}
-        />
-        <StepTitle
-          title={isToday ? 'How is your heart today?' : 'How was your heart?'}
-          style={[styles.title, { color }]}
         />
       </ScrollView>
     </>
@@ -82,6 +82,12 @@ export function MoodStep({ draft, onChange, onClose, onContinue }: MoodStepProps
 const styles = StyleSheet.create({
   // zIndex draws the heading over the sun's halo.
   heading: { flexGrow: 0, zIndex: 1 },
-  headingContent: { alignItems: 'center', gap: spacing.md, paddingHorizontal: SCREEN_PADDING },
+  headingContent: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   title: { maxWidth: 330, textAlign: 'center' },
 });

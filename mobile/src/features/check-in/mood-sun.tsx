@@ -23,6 +23,8 @@ const TOP_MARGIN = 8;
 /** In a sky with less free height, the sun and its path scale down. */
 const FULL_SCALE_HEIGHT =
   MIN_ELEVATION + (MAX_MOOD - MIN_MOOD) * RISE_PER_MOOD + SUN_SIZE / 2 + TOP_MARGIN;
+/** Below this scale the face is illegible, and the sun is omitted. */
+const MIN_VISIBLE_SCALE = 0.2;
 /** Under reduce motion, the sun stays at the elevation of this mood. */
 const STATIC_ELEVATION_MOOD = 6;
 const FACE_FADE = { duration: 120, reduceMotion: ReduceMotion.Never };
@@ -50,11 +52,13 @@ export function MoodSun({ animatedMood }: { animatedMood: SharedValue<number> })
       onLayout={(event) => setFreeHeight(event.nativeEvent.layout.height)}
       style={styles.container}
     >
-      <Animated.View style={[styles.sun, elevationStyle]}>
-        <Animated.View style={[styles.halo, styles.outerHalo, haloStyle]} />
-        <Animated.View style={[styles.halo, styles.innerHalo, haloStyle]} />
-        <MoodCrossFade animatedMood={faceMood} renderLayer={renderFace} />
-      </Animated.View>
+      {scale >= MIN_VISIBLE_SCALE && (
+        <Animated.View style={[styles.sun, elevationStyle]}>
+          <Animated.View style={[styles.halo, styles.outerHalo, haloStyle]} />
+          <Animated.View style={[styles.halo, styles.innerHalo, haloStyle]} />
+          <MoodCrossFade animatedMood={faceMood} renderLayer={renderFace} />
+        </Animated.View>
+      )}
     </View>
   );
 }

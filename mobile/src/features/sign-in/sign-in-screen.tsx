@@ -72,7 +72,7 @@ export function SignInScreen({ reason }: SignInScreenProps): ReactElement {
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.privacyText}
         >
-          Your journal is private to your account
+          {'Your journal is private to\u00a0your\u00a0account'}
         </AppText>
       </View>
     </BrandScreen>
