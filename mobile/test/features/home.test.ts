@@ -1,6 +1,6 @@
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { saveCheckIn } from '../app/check-in-steps';
+import { getMoodSlider, saveCheckIn } from '../app/check-in-steps';
 import { createTestApp, pressControl, renderApp, runAction } from '../app/render-app';
 
 const MINUTE_MS = 60_000;
@@ -14,6 +14,14 @@ describe('check-in state', () => {
     await renderApp({ entries: buildDailyEntries([8]) });
 
     expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+  });
+
+  it('opens the check-in from the row of faces', async () => {
+    await renderApp();
+
+    await pressControl('How is your heart today?');
+
+    expect(getMoodSlider()).toBeOnTheScreen();
   });
 
   it('shows the mood of the latest entry of today', async () => {

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../components/use-app-navigation';
 import { useEntriesInRange, useEntryIndex } from '../../state/use-entries';
 import { useToday } from '../../state/use-local-time';
+import { AppPressable } from '../../ui/app-pressable';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -17,20 +18,25 @@ import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 import { useLargeText } from '../../ui/use-large-text';
 import { useSmallWindow } from '../../ui/use-small-window';
 
+const QUESTION = 'How is your heart today?';
 const PREVIEW_MOODS = [2, 4, 6, 8, 10];
 
 function CheckInPrompt({ onCheckIn }: { onCheckIn: () => void }): ReactElement {
   const isLargeText = useLargeText();
   return (
     <Card style={isLargeText ? styles.column : styles.row}>
-      <View style={[styles.prompt, !isLargeText && styles.rowText]}>
-        <AppText variant="label">How is your heart today?</AppText>
+      <AppPressable
+        aria-label={QUESTION}
+        onPress={onCheckIn}
+        style={[styles.prompt, !isLargeText && styles.rowText]}
+      >
+        <AppText variant="label">{QUESTION}</AppText>
         <View style={styles.faces}>
           {PREVIEW_MOODS.map((mood) => (
             <MoodFace key={mood} mood={mood} size={26} />
           ))}
         </View>
-      </View>
+      </AppPressable>
       <Button isCompact label="Check in" onPress={onCheckIn} />
     </Card>
   );
