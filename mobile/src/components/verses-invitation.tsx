@@ -12,12 +12,24 @@ export function VersesInvitation({ entry }: { entry: Entry }): ReactElement {
   const findVerses = useAccountAction(findEntryVerses);
   const navigation = useAppNavigation();
   const { hasDraft } = useEntryStatus(entry);
+  const editButton = (
+    <Button
+      isCompact
+      variant="soft"
+      label={hasDraft ? 'Continue writing' : 'Add a few words'}
+      onPress={() => navigation.navigate('CheckIn', { entryId: entry.id })}
+    />
+  );
 
-  // While a draft exists, only the editor may change the entry.
-  if (hasTextOrTags(entry) && !hasDraft) {
+  if (hasTextOrTags(entry)) {
     return (
       <EmptyState sceneKey="islandChapel" title="This entry has no verses yet">
-        <Button isCompact label="Find verses" onPress={() => findVerses(entry.id)} />
+        {/* While a draft exists, only the editor may change the entry. */}
+        {hasDraft ? (
+          editButton
+        ) : (
+          <Button isCompact label="Find verses" onPress={() => findVerses(entry.id)} />
+        )}
       </EmptyState>
     );
   }
@@ -25,14 +37,9 @@ export function VersesInvitation({ entry }: { entry: Entry }): ReactElement {
     <EmptyState
       sceneKey="islandChapel"
       title="Checking in is enough"
-      message="Verses need a feeling or a few words."
+      message="If you’d like verses too, name a feeling or write a line about your day."
     >
-      <Button
-        isCompact
-        variant="soft"
-        label={hasDraft ? 'Continue writing' : 'Add a few words'}
-        onPress={() => navigation.navigate('CheckIn', { entryId: entry.id })}
-      />
+      {editButton}
     </EmptyState>
   );
 }

@@ -95,6 +95,14 @@ describe('editing', () => {
     expect(screen.getByRole('button', { name: /The results were clear/ })).toBeOnTheScreen();
   });
 
+  it('does not ask for words during an edit of a written entry without verses', async () => {
+    await openEntry({ recommendations: [] });
+
+    await editText('Half a thought', 'Close');
+
+    expect(screen.getByRole('heading', { name: 'This entry has no verses yet' })).toBeOnTheScreen();
+  });
+
   it('resumes an unsaved edit', async () => {
     await openEntry();
     await editText('Half a thought', 'Close');
