@@ -5,6 +5,7 @@ import { AppPressable } from './app-pressable';
 import { AppText } from './app-text';
 import { useControlColors, type ControlVariant } from './control-colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from './tokens';
+import { useLargeText } from './use-large-text';
 
 interface ButtonProps {
   label: string;
@@ -12,6 +13,7 @@ interface ButtonProps {
   /** Replaces label for screen readers. */
   accessibilityLabel?: string;
   variant?: ControlVariant;
+  /** Omitted at large text sizes, where label needs the width. */
   icon?: LucideIcon;
   isCompact?: boolean;
   isDisabled?: boolean;
@@ -32,6 +34,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { backgroundColor, color } = useControlColors(variant);
+  const isLargeText = useLargeText();
   return (
     <AppPressable
       aria-label={accessibilityLabel}
@@ -41,7 +44,7 @@ export function Button({
       style={[styles.button, isCompact && styles.compactButton, { backgroundColor }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={color} />}
-      {!isBusy && Icon && <Icon size={18} color={color} />}
+      {!isBusy && !isLargeText && Icon && <Icon size={18} color={color} />}
       <AppText
         variant="label"
         isCentered

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from './app-text';
+import { AppText, MAX_FONT_SCALES } from './app-text';
 import { EntranceView } from './entrance-view';
 import { spacing } from './tokens';
 
@@ -22,11 +22,16 @@ export function CenteredMessage({
   return (
     <EntranceView style={styles.container}>
       {illustration}
-      <AppText role="heading" variant="title" isCentered style={styles.text}>
+      <AppText role="heading" variant="title" isCentered style={styles.title}>
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText color="textMuted" isCentered style={styles.text}>
+        <AppText
+          color="textMuted"
+          isCentered
+          maxFontSizeMultiplier={MAX_FONT_SCALES.label}
+          style={styles.message}
+        >
           {message}
         </AppText>
       )}
@@ -43,5 +48,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.xxl,
   },
-  text: { alignSelf: 'stretch' },
+  title: { alignSelf: 'stretch' },
+  message: { width: '100%', maxWidth: 320, marginTop: -spacing.xs, marginBottom: spacing.sm },
 });

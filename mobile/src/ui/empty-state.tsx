@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { ArchedScene } from './arched-scene';
 import { CenteredMessage } from './centered-message';
 import { spacing } from './tokens';
+import { useLargeText } from './use-large-text';
+import { useSmallWindow } from './use-small-window';
 
 interface EmptyStateProps {
   /** A `key` in data/scenes.json. */
@@ -14,9 +16,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ sceneKey, ...messageProps }: EmptyStateProps): ReactElement {
+  const isLargeText = useLargeText();
+  const isSmallWindow = useSmallWindow();
+  const sceneWidth = isLargeText || isSmallWindow ? 140 : 200;
   const illustration = (
     <View style={styles.illustration}>
-      <ArchedScene sceneKey={sceneKey} width={200} />
+      <ArchedScene sceneKey={sceneKey} width={sceneWidth} />
     </View>
   );
   return <CenteredMessage illustration={illustration} {...messageProps} />;

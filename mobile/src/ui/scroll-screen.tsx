@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Screen } from './screen';
@@ -24,8 +24,9 @@ export function ScrollScreen({
   scrollViewRef,
   children,
 }: ScrollScreenProps): ReactElement {
-  const { background } = useTheme().colors;
+  const { background, outline } = useTheme().colors;
   const paddingBottom = useBottomPadding();
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <Screen>
       <KeyboardAvoidingView
@@ -34,10 +35,13 @@ export function ScrollScreen({
         style={styles.container}
       >
         {header}
+        <View style={[styles.topEdge, isScrolled && { backgroundColor: outline }]} />
         <ScrollView
           ref={scrollViewRef}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.xs)}
+          scrollEventThrottle={16}
           contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
         >
           {children}
@@ -55,11 +59,13 @@ export function ScrollScreen({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  // Marks the line at which scrolled content is clipped.
+  topEdge: { height: StyleSheet.hairlineWidth, marginTop: spacing.xs, opacity: 0.4 },
   content: {
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: SCREEN_PADDING,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
   fade: {
