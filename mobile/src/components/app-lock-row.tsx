@@ -43,7 +43,7 @@ export function AppLockRow(): ReactElement {
     <SwitchRow
       icon={Lock}
       label={unlockMethod ? LABELS[unlockMethod] : 'Lock your journal'}
-      description={hasScreenLock ? undefined : 'Set a screen lock on this phone first'}
+      description={hasScreenLock ? undefined : 'Set a screen lock first'}
       value={hasScreenLock && (pendingValue ?? isAppLockEnabled)}
       isDisabled={!hasScreenLock || pendingValue !== null}
       onChange={(isEnabled) => void setAppLock(isEnabled)}

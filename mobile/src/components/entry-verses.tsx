@@ -72,7 +72,7 @@ export function EntryVerses({ entry }: { entry: Entry }): ReactElement {
       ))}
       {recommendations.some(({ isModelWritten }) => isModelWritten) && (
         <AppText variant="caption" color="textMuted" isCentered>
-          Reasons written by AI. The verses come from the Bible itself.
+          {'Reasons written by AI.\nThe verses come from the Bible\u00a0itself.'}
         </AppText>
       )}
     </View>

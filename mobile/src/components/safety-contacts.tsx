@@ -6,6 +6,7 @@ import { useHelplineRegion } from '../state/use-helpline-region';
 import { AppText, MAX_FONT_SCALES } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { spacing } from '../ui/tokens';
+import { useLargeText } from '../ui/use-large-text';
 import { HelplineButtons } from './helpline-buttons';
 import { useAppNavigation } from './use-app-navigation';
 import { useOpenHelplineDirectory } from './use-open-helpline-directory';
@@ -28,6 +29,7 @@ function Caption({ text }: { text: string }): ReactElement {
 export function SafetyContacts(): ReactElement {
   const region = useHelplineRegion();
   const openDirectory = useOpenHelplineDirectory();
+  const separator = useLargeText() ? '\n' : ' · ';
 
   if (!region) {
     return (
@@ -46,7 +48,7 @@ export function SafetyContacts(): ReactElement {
   return (
     <View style={styles.contacts}>
       <HelplineButtons call={callHelpline?.call ?? null} text={textHelpline?.text ?? null} />
-      <Caption text={`${region.name} · ${serviceNames.join(', ')}`} />
+      <Caption text={region.name + separator + serviceNames.join(', ')} />
     </View>
   );
 }

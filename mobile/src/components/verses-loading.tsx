@@ -1,13 +1,15 @@
 import { RECOMMENDATION_COUNT } from '@faith-journal/domain/entries/recommendation';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, MAX_FONT_SCALES } from '../ui/app-text';
+import { AppText } from '../ui/app-text';
 import { Card } from '../ui/card';
 import { EntranceView } from '../ui/entrance-view';
 import { Skeleton } from '../ui/skeleton';
 import { spacing } from '../ui/tokens';
 
 const MESSAGE_INTERVAL_MS = 3000;
+// Keeps every message on one line, so that the skeletons do not move as the messages rotate.
+const MAX_FONT_SCALE = 1.4;
 const MESSAGES = [
   'Finding verses for you…',
   'Take a slow breath…',
@@ -29,7 +31,7 @@ export function VersesLoading(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label="Finding verses" style={styles.list}>
       <EntranceView key={messageIndex}>
-        <AppText variant="reading" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
+        <AppText variant="reading" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {MESSAGES[messageIndex]}
         </AppText>
       </EntranceView>

@@ -55,7 +55,7 @@ describe('setting', () => {
   it('explains that the phone has no screen lock', async () => {
     await openSettings(null);
 
-    expect(screen.getByText('Set a screen lock on this phone first')).toBeOnTheScreen();
+    expect(screen.getByText('Set a screen lock first')).toBeOnTheScreen();
   });
 
   it('locks the next launch once turned on', async () => {

@@ -21,7 +21,7 @@ function getLengthError(text: string): string | null {
   const excessCount = countCharacters(text) - MAX_ENTRY_TEXT_LENGTH;
   if (excessCount <= 0) return null;
   const limit = formatInteger(MAX_ENTRY_TEXT_LENGTH);
-  return `This is ${formatCount(excessCount, 'character')} over the ${limit} limit. Shorten it to save.`;
+  return `This is ${formatCount(excessCount, 'character')} over the ${limit} limit. Shorten\u00a0it\u00a0to\u00a0save.`;
 }
 
 /** Each action first waits for the final transcript of a dictation in progress. */

@@ -13,6 +13,9 @@ import { spacing } from '../../ui/tokens';
 import { useLargeText } from '../../ui/use-large-text';
 import { EntryNotices } from './entry-notices';
 
+// Keeps the date and time smaller than the mood's label.
+const MAX_DETAIL_FONT_SCALE = 1.65;
+
 function EntryHeading({ entry }: { entry: Entry }): ReactElement {
   const isLargeText = useLargeText();
   const date = formatLongDate(entry.localDate, useToday());
@@ -24,11 +27,15 @@ function EntryHeading({ entry }: { entry: Entry }): ReactElement {
         <AppText role="heading" variant="display">
           {getMoodLabel(entry.mood)}
         </AppText>
-        <AppText variant="smallLabel" color="textMuted">
+        <AppText
+          variant="smallLabel"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+        >
           {date}
         </AppText>
-        <AppText variant="caption" color="textMuted">
-          {[time, `Mood ${entry.mood} of ${MAX_MOOD}`].join(isLargeText ? '\n' : ' · ')}
+        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}>
+          {time} · Mood {entry.mood} of {MAX_MOOD}
         </AppText>
       </View>
     </View>

@@ -13,6 +13,9 @@ import { getScene, Scene } from '../../ui/scene';
 import { Skeleton } from '../../ui/skeleton';
 import { MIN_TOUCH_SIZE, radius, sceneColors, spacing } from '../../ui/tokens';
 
+// Keeps the overline and the link on one line each at a width of 320 points.
+const MAX_LABEL_FONT_SCALE = 1.6;
+
 function SceneSection({
   settingIndex,
   children,
@@ -24,7 +27,11 @@ function SceneSection({
     <>
       <Scene settingIndex={settingIndex} />
       <View style={styles.text}>
-        <AppText variant="overline" color="sceneAccent">
+        <AppText
+          variant="overline"
+          color="sceneAccent"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        >
           Verse of the Day
         </AppText>
         {children}
@@ -62,7 +69,12 @@ function DailyVerseContent({
           onPress={openVerseDetail}
           style={styles.link}
         >
-          <AppText variant="caption" color="sceneTextMuted" style={styles.label}>
+          <AppText
+            variant="caption"
+            color="sceneTextMuted"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            style={styles.label}
+          >
             Story · Study · Prayer
           </AppText>
           <ChevronRight size={16} color={sceneColors.textMuted} />
@@ -97,13 +109,14 @@ export function DailyVerseCard(): ReactElement {
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', paddingBottom: 6, borderRadius: radius.hero },
   loading: { paddingBottom: MIN_TOUCH_SIZE },
-  text: { gap: 6, marginTop: -spacing.xs, paddingHorizontal: spacing.xl },
+  text: { gap: 6, paddingHorizontal: spacing.xl },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    marginTop: spacing.xs,
     paddingHorizontal: spacing.xl,
   },
   reference: {

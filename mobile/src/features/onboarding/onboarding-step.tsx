@@ -26,7 +26,7 @@ export function OnboardingStep({
   children,
 }: OnboardingStepProps): ReactElement {
   const header = (
-    <TopBar leading={onBack && <BackButton onPress={onBack} />}>
+    <TopBar reservedControlCount={1} leading={onBack && <BackButton onPress={onBack} />}>
       <StepIndicator stepIndex={stepIndex} stepCount={STEP_COUNT} />
     </TopBar>
   );

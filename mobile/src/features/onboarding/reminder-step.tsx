@@ -6,7 +6,7 @@ import type { OnboardingScreenProps } from '../../route-params';
 import { useDependencies } from '../../state/dependencies-context';
 import { updateSettings } from '../../state/settings';
 import { useSettings } from '../../state/use-settings';
-import { AppText } from '../../ui/app-text';
+import { AppText, MAX_FONT_SCALES } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
@@ -77,7 +77,7 @@ export function ReminderStep({ navigation }: OnboardingScreenProps<'ReminderStep
           />
         </ListRow>
       </ListGroup>
-      <AppText color="textMuted">
+      <AppText color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALES.label}>
         One gentle reminder a day, and none once you have checked in.
       </AppText>
     </OnboardingStep>
