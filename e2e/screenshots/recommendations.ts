@@ -1,7 +1,15 @@
 import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
+import type { Page } from '@playwright/test';
 import { pressButton, saveCheckIn } from '../harness/check-in-steps';
 import { test } from '../harness/screenshot-fixtures';
+
+async function waitForVerses(page: Page): Promise<void> {
+  await page
+    .getByRole('button', { name: /^Save \w/ })
+    .first()
+    .waitFor();
+}
 
 test('first save', async ({ page, openApp, device, captureScreen }) => {
   await openApp();
@@ -13,10 +21,7 @@ test('first save', async ({ page, openApp, device, captureScreen }) => {
   await captureScreen('loading');
 
   await restoreRequests();
-  await page
-    .getByRole('button', { name: /^Save \w/ })
-    .first()
-    .waitFor();
+  await waitForVerses(page);
   await captureScreen('ready');
 });
 
@@ -27,10 +32,7 @@ test('other states', async ({ page, openApp, device, setModelFailing, captureScr
 
   await pressButton(page, 'Done');
   await saveCheckIn(page, { mood: 1, text: 'I do not want to be alive anymore.' });
-  await page
-    .getByRole('button', { name: /^Save \w/ })
-    .first()
-    .waitFor();
+  await waitForVerses(page);
   await captureScreen('safety');
 
   await pressButton(page, 'Done');

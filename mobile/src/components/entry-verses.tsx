@@ -31,9 +31,9 @@ const ANNOUNCEMENTS: Record<Status, string> = {
 
 /** Announces nothing for verses that were ready on mount. */
 function useStatusAnnouncement(status: Status): void {
-  const [hasWaited, setHasWaited] = useState(false);
-  if (status !== 'ready' && !hasWaited) setHasWaited(true);
-  useAnnouncement(hasWaited ? ANNOUNCEMENTS[status] : null);
+  const [wasPending, setWasPending] = useState(false);
+  if (status !== 'ready' && !wasPending) setWasPending(true);
+  useAnnouncement(wasPending ? ANNOUNCEMENTS[status] : null);
 }
 
 /** An entry's verses in every state: loading, offline, failed, ready and none. */

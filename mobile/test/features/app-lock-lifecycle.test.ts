@@ -40,7 +40,7 @@ async function createUnlockedLock() {
 }
 
 /** Returns a function that resolves the next call of port[methodName]. */
-function holdNextCall(port, methodName) {
+function deferNextCall(port, methodName) {
   let resolveCall;
   const result = new Promise((resolve) => (resolveCall = resolve));
   jest.spyOn(port, methodName).mockReturnValueOnce(result);
@@ -69,7 +69,7 @@ it('locks in the background', async () => {
 
 it('does not prompt again after a failed prompt closes', async () => {
   const lock = createEnabledLock();
-  const answerPrompt = holdNextCall(lock.deviceLock, 'authenticateUser');
+  const answerPrompt = deferNextCall(lock.deviceLock, 'authenticateUser');
   await lock.startLock();
   await lock.setLifecycleStates(PROMPT_STATE);
   answerPrompt(false);
@@ -108,7 +108,7 @@ it.each([
   ['fileTransfer', 'shareViewImage'],
 ])('stays unlocked during %s.%s', async (portName, methodName) => {
   const lock = await createUnlockedLock();
-  holdNextCall(lock[portName], methodName);
+  deferNextCall(lock[portName], methodName);
   void lock.trackedPorts[portName][methodName]();
 
   await lock.setLifecycleStates(PROMPT_STATE, 'active');
@@ -118,7 +118,7 @@ it.each([
 
 it('locks when the user leaves the app from a file picker', async () => {
   const lock = await createUnlockedLock();
-  holdNextCall(lock.fileTransfer, 'pickFile');
+  deferNextCall(lock.fileTransfer, 'pickFile');
   void lock.trackedPorts.fileTransfer.pickFile();
   await lock.setLifecycleStates('background');
   // Only the duration distinguishes this from the picker itself on Android.

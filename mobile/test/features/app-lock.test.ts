@@ -18,7 +18,7 @@ async function renderAppWithLock({ isAuthenticated }) {
   return app;
 }
 
-async function leaveAndReturn(app) {
+async function suspendAndResumeApp(app) {
   await runAction(() => app.appLifecycle.setState('background'));
   await runAction(() => app.appLifecycle.setState('active'));
 }
@@ -73,7 +73,7 @@ describe('setting', () => {
     app.deviceLock.authenticateUser.mockResolvedValue(false);
 
     await setSwitch('Lock with Face ID', true);
-    await leaveAndReturn(app);
+    await suspendAndResumeApp(app);
 
     expect(screen.queryByRole('button', { name: 'Unlock' })).toBeNull();
   });
@@ -84,7 +84,7 @@ describe('setting', () => {
     app.deviceLock.authenticateUser.mockResolvedValue(false);
 
     await setSwitch('Lock with Face ID', false);
-    await leaveAndReturn(app);
+    await suspendAndResumeApp(app);
 
     expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
   });
@@ -109,7 +109,7 @@ describe('lock screen', () => {
     const app = await renderAppWithLock({ isAuthenticated: true });
     await fillCheckIn('Half a thought');
 
-    await leaveAndReturn(app);
+    await suspendAndResumeApp(app);
 
     expect(screen.getByLabelText('Journal entry')).toHaveDisplayValue('Half a thought');
   });
@@ -119,7 +119,7 @@ describe('lock screen', () => {
     app.server.setJobsHeld(true);
     await saveCheckIn('Half a thought');
     app.deviceLock.authenticateUser.mockResolvedValue(false);
-    await leaveAndReturn(app);
+    await suspendAndResumeApp(app);
 
     await runAction(() => app.server.setJobsHeld(false), 5000);
 
@@ -137,7 +137,7 @@ describe('lock screen', () => {
     expect(dismissKeyboard).toHaveBeenCalled();
   });
 
-  it('holds a pressed reminder while locked', async () => {
+  it('defers a pressed reminder while locked', async () => {
     const app = await renderAppWithLock({ isAuthenticated: false });
 
     await runAction(() => app.notificationScheduler.pressReminder('2027-01-07'));
@@ -174,7 +174,7 @@ describe('app switcher with the lock off', () => {
     const app = await openAppSwitcher();
     app.deviceLock.authenticateUser.mockResolvedValue(false);
 
-    await leaveAndReturn(app);
+    await suspendAndResumeApp(app);
 
     expect(screen.getByText(ENTRY_TEXT)).toBeOnTheScreen();
   });

@@ -20,7 +20,7 @@ function selectText(start, end) {
 }
 
 /** Returns a function that emits the final transcript, which on a phone arrives after stop(). */
-async function startSlowDictation() {
+async function startDictationWithDeferredEnd() {
   const { startRecognition, endRecognition } = app.speechRecognizer;
   const startFakeRecognition = startRecognition.getMockImplementation();
   startRecognition.mockImplementationOnce((options, listener) => ({
@@ -72,18 +72,25 @@ describe('ending', () => {
     ['interrupted', /was interrupted/],
     ['transient', /try again/],
     ['unavailable', /isn’t available/],
-  ])('explains the failure "%s" beside the words so far', async (failure, expectedMessage) => {
+  ])('explains the failure "%s"', async (failure, expectedMessage) => {
     await pressControl('Dictate');
-    await emitTranscript('went well');
 
     await runAction(() => app.speechRecognizer.endRecognition(failure));
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  it('keeps the last transcript after a failure', async () => {
+    await pressControl('Dictate');
+    await emitTranscript('went well');
+
+    await runAction(() => app.speechRecognizer.endRecognition('interrupted'));
+
     expect(getEditor()).toHaveDisplayValue('I feel today went well');
   });
 
   it('ignores a transcript that follows typing', async () => {
-    const emitFinalTranscript = await startSlowDictation();
+    const emitFinalTranscript = await startDictationWithDeferredEnd();
     await emitTranscript('went');
 
     await enterText('Journal entry', 'I feel today went by');
@@ -102,8 +109,8 @@ describe('ending', () => {
     expect(indicator).not.toBeOnTheScreen();
   });
 
-  it('saves the words that arrive after Save', async () => {
-    const emitFinalTranscript = await startSlowDictation();
+  it('saves a transcript that arrives after Save', async () => {
+    const emitFinalTranscript = await startDictationWithDeferredEnd();
 
     await pressControl('Save');
     await emitFinalTranscript('went well');
@@ -111,8 +118,8 @@ describe('ending', () => {
     expect(app.server.listEntries()).toMatchObject([{ text: 'I feel today went well' }]);
   });
 
-  it('keeps the words that arrive after leaving the step', async () => {
-    const emitFinalTranscript = await startSlowDictation();
+  it('keeps a transcript that arrives after leaving the step', async () => {
+    const emitFinalTranscript = await startDictationWithDeferredEnd();
 
     await pressControl('Back');
     await emitFinalTranscript('went well');
@@ -121,8 +128,8 @@ describe('ending', () => {
     expect(getEditor()).toHaveDisplayValue('I feel today went well');
   });
 
-  it('keeps the words that arrive after Close in the draft', async () => {
-    const emitFinalTranscript = await startSlowDictation();
+  it('keeps a transcript that arrives after Close in the draft', async () => {
+    const emitFinalTranscript = await startDictationWithDeferredEnd();
 
     await pressControl('Close');
     await emitFinalTranscript('went well');

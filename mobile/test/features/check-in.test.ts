@@ -218,13 +218,20 @@ describe('Save', () => {
     expect(app.server.listEntries()).toMatchObject([{ text }]);
   });
 
-  it('explains the limit without cutting the text', async () => {
+  it('says by how much a text exceeds the limit', async () => {
+    await renderApp();
+
+    await saveCheckIn('a'.repeat(5012));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/12 characters over the 5,000 limit/);
+  });
+
+  it('does not truncate a text that exceeds the limit', async () => {
     await renderApp();
     const text = 'a'.repeat(5012);
 
     await saveCheckIn(text);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/12 characters over the 5,000 limit/);
     expect(getEditor()).toHaveDisplayValue(text);
   });
 
@@ -240,15 +247,24 @@ describe('Save', () => {
 
     expect(app.server.listEntries()).toMatchObject([{ text: 'Once', writeIds: { length: 1 } }]);
   });
+});
 
-  it('reports a storage failure beside the text', async () => {
+describe('Save with failing storage', () => {
+  beforeEach(async () => {
     const app = await renderApp();
     await fillCheckIn('The disk is full');
     app.accountStores.getStore('test-user').setWriteLimit(0);
+  });
 
+  it('reports the failure', async () => {
     await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be stored/);
+  });
+
+  it('keeps the text in the editor', async () => {
+    await pressControl('Save');
+
     expect(getEditor()).toHaveDisplayValue('The disk is full');
   });
 });

@@ -114,11 +114,19 @@ describe('editing', () => {
 });
 
 describe('sync notices', () => {
-  it('says that an offline edit waits, until the connection returns', async () => {
+  it('says that an offline edit is queued', async () => {
+    const app = await openEntry();
+    app.network.setOffline(true);
+
+    await editText('On the train');
+
+    expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
+  });
+
+  it('removes the notice of a queued edit after reconnecting', async () => {
     const app = await openEntry();
     app.network.setOffline(true);
     await editText('On the train');
-    expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
 
     await runAction(() => app.network.setOffline(false));
 
@@ -182,7 +190,7 @@ describe('deletion', () => {
     expect(app.server.listEntries()).toHaveLength(1);
   });
 
-  it('says so when the storage write fails', async () => {
+  it('reports a failed storage write', async () => {
     const app = await openEntry();
     app.accountStores.getStore('test-user').setWriteLimit(0);
 
@@ -191,7 +199,7 @@ describe('deletion', () => {
     expect(screen.getByText(/couldn’t be deleted/)).toBeOnTheScreen();
   });
 
-  it('says so when another device deletes the open entry', async () => {
+  it('reports that another device deleted the open entry', async () => {
     const app = await openEntry();
     const { id } = app.entry;
     app.server.seedEntries([{ id, writeIds: [id, randomUUID()], isDeleted: true }]);

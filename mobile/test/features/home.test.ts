@@ -95,6 +95,14 @@ describe('Recent Journey', () => {
     await app.startApp();
 
     expect(screen.queryByText(/Your journey starts/)).toBeNull();
+  });
+
+  it('shows the progress of the first download', async () => {
+    const app = createTestApp({ entries: buildDailyEntries([8]) });
+    app.network.setOffline(true);
+
+    await app.startApp();
+
     expect(screen.getByRole('progressbar', { name: 'Journal download' })).toBeOnTheScreen();
   });
 });

@@ -13,6 +13,13 @@ const CONSENT_TEXT = /Anthropic’s Claude/;
 
 let app;
 
+async function fillAnxiousCheckIn() {
+  await pressControl('Check in');
+  await adjustMood(-2);
+  await continueToTextStep(['Anxious']);
+  await enterText('Journal entry', TEXT);
+}
+
 function listSaveToggles() {
   return screen.queryAllByRole('button', { name: /^Save .+ \d+:\d+/ });
 }
@@ -29,15 +36,19 @@ describe('with consent', () => {
     app = await renderApp({ user: { aiConsent: 'granted' } });
   });
 
-  it('acceptance check 2: shows three references with reasons', async () => {
-    await pressControl('Check in');
-    await adjustMood(-2);
-    await continueToTextStep(['Anxious']);
-    await enterText('Journal entry', TEXT);
+  it('acceptance check 2: uploads the check-in as entered', async () => {
+    await fillAnxiousCheckIn();
 
     await pressControl('Save');
 
     expect(app.server.listEntries()).toMatchObject([{ mood: 3, tags: ['anxious'], text: TEXT }]);
+  });
+
+  it('acceptance check 2: shows three references with reasons', async () => {
+    await fillAnxiousCheckIn();
+
+    await pressControl('Save');
+
     expectModelVerses();
   });
 
@@ -70,12 +81,19 @@ describe('with consent', () => {
     expectModelVerses();
   });
 
-  it("shows the matcher's verses under the offline message", async () => {
+  it('shows the failure message while offline', async () => {
     app.network.setOffline(true);
 
     await saveCheckIn(TEXT);
 
     expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it("shows the matcher's verses while offline", async () => {
+    app.network.setOffline(true);
+
+    await saveCheckIn(TEXT);
+
     expect(screen.getByRole('heading', { name: 'In the meantime' })).toBeOnTheScreen();
     expect(listSaveToggles()).toHaveLength(3);
   });
@@ -153,12 +171,19 @@ describe('before consent', () => {
     expectModelVerses();
   });
 
-  it('shows three verses without AI after the user declines', async () => {
+  it('shows three verses after the user declines', async () => {
     await saveCheckIn(TEXT);
 
     await pressControl('Don’t use AI');
 
     expect(listSaveToggles()).toHaveLength(3);
+  });
+
+  it('omits the AI note after the user declines', async () => {
+    await saveCheckIn(TEXT);
+
+    await pressControl('Don’t use AI');
+
     expect(screen.queryByText(AI_NOTE)).toBeNull();
   });
 
