@@ -108,6 +108,36 @@ describe('iOS 18', () => {
       expect(onTranscript).toHaveBeenLastCalledWith(`${text} I prayed`);
     },
   );
+
+  it('keeps an unfinalized segment when a longer one starts after a silence', async () => {
+    const { onTranscript } = await startDictation();
+
+    emitInterim('Tired');
+    jest.advanceTimersByTime(2000);
+    emitInterim('I miss her');
+
+    expect(onTranscript).toHaveBeenLastCalledWith('Tired I miss her');
+  });
+
+  it('keeps an unfinalized segment when the next one has only a final result', async () => {
+    const { onTranscript } = await startDictation();
+
+    emitInterim('I had a very long day');
+    jest.advanceTimersByTime(4000);
+    emitFinal('Amen');
+
+    expect(onTranscript).toHaveBeenLastCalledWith('I had a very long day Amen');
+  });
+
+  it('replaces a short hypothesis with its final result after a silence', async () => {
+    const { onTranscript } = await startDictation();
+
+    emitInterim('Twenty five');
+    jest.advanceTimersByTime(2000);
+    emitFinal('25');
+
+    expect(onTranscript).toHaveBeenLastCalledWith('25');
+  });
 });
 
 it('ends when not-allowed arrives without an end event', async () => {

@@ -29,18 +29,17 @@ function splitWords(text: string): string[] {
 
 /**
  * Some iOS devices start a new segment after a silence without finalizing the previous one. Such a
- * result is no longer than interimText and drops at least half of its words. A correction does that
- * only to a short hypothesis, and without a gap.
+ * result drops at least half of the words of interimText, or all of them if it is longer. A
+ * correction does that only to a short hypothesis, either without a gap or as its final result.
  */
-function isNewSegment(transcript: Transcript, text: string, timeMs: number): boolean {
+function isNewSegment(transcript: Transcript, result: RecognitionResult, timeMs: number): boolean {
   const interimWords = splitWords(transcript.interimText);
-  const words = splitWords(text);
+  const words = splitWords(result.text);
   const sharedWordCount = words.filter((word) => interimWords.includes(word)).length;
-  if (words.length > interimWords.length || sharedWordCount > interimWords.length / 2) return false;
-  return (
-    interimWords.length > MAX_REWRITTEN_WORD_COUNT ||
-    timeMs - transcript.lastWordTimeMs >= MIN_SEGMENT_GAP_MS
-  );
+  const maxSharedWordCount = words.length > interimWords.length ? 0 : interimWords.length / 2;
+  if (sharedWordCount > maxSharedWordCount) return false;
+  if (interimWords.length > MAX_REWRITTEN_WORD_COUNT) return true;
+  return !result.isFinal && timeMs - transcript.lastWordTimeMs >= MIN_SEGMENT_GAP_MS;
 }
 
 export function formatTranscript({ committedText, interimText }: Transcript): string {
@@ -59,12 +58,14 @@ export function applyResult(
   const text = result.text.trim();
   if (text === '') return transcript;
 
+  const base = isNewSegment(transcript, result, timeMs)
+    ? commitInterimText(transcript)
+    : transcript;
   if (result.isFinal) {
     if (text === transcript.previousFinalText) return transcript;
-    return { ...commitInterimText({ ...transcript, interimText: text }), previousFinalText: text };
+    return { ...commitInterimText({ ...base, interimText: text }), previousFinalText: text };
   }
 
-  const base = isNewSegment(transcript, text, timeMs) ? commitInterimText(transcript) : transcript;
   const hasSameWordCount = splitWords(text).length === splitWords(base.interimText).length;
   return {
     committedText: base.committedText,
