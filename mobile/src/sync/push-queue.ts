@@ -2,11 +2,24 @@ import { formatRefKey } from '@faith-journal/domain/bible/verse-ref';
 import type { EntryRecord } from '@faith-journal/domain/entries/entry';
 import { isTombstone } from '@faith-journal/domain/sync/tombstone';
 import { includesAllWriteIds } from '@faith-journal/domain/sync/write-ids';
+import type { Settings } from '@faith-journal/domain/users/user';
 import type { SavedVerseRecord } from '@faith-journal/domain/verses/saved-verse';
 import type { Table } from '../storage/table';
 import type { ApiClient } from './api-client';
 import { isRejection } from './api-failure';
 import type { SyncContext } from './sync-context';
+
+/**
+ * This request has no epoch, so a restored server can answer with older values of the other fields,
+ * such as a consent that was since withdrawn. Only a pull updates those.
+ */
+async function pushSetting(
+  { api, storage }: SyncContext,
+  setting: Partial<Settings>,
+): Promise<void> {
+  const serverUser = await api.users.updateSettings.mutate(setting);
+  storage.user.setValue({ ...(storage.user.getValue() ?? serverUser), ...setting });
+}
 
 function sendEntryRecord(
   api: ApiClient,
@@ -73,8 +86,8 @@ export async function pushQueue(context: SyncContext, syncEpoch: string): Promis
   let hasPushed = true;
   while (hasPushed) {
     hasPushed =
-      (await pushNextRecord(context, storage.settingQueue, async (setting) =>
-        storage.user.setValue(await api.users.updateSettings.mutate(setting)),
+      (await pushNextRecord(context, storage.settingQueue, (setting) =>
+        pushSetting(context, setting),
       )) ||
       (await pushNextRecord(context, storage.entries.queue, (record) =>
         pushEntryRecord(context, syncEpoch, record),

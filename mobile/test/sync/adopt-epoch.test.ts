@@ -55,6 +55,17 @@ it('repeats a withdrawal of consent that a restored backup lacks', async () => {
   expect(device.server.getUser().aiConsent).toBe('declined');
 });
 
+it('repeats a withdrawal of consent when another setting is pushed first', async () => {
+  const { device, syncThenRestore } = await createBackedUpDevice();
+  updateSettings(device.account, { aiConsent: 'declined' });
+  await syncThenRestore();
+
+  updateSettings(device.account, { theme: 'dark' });
+  await device.runSync();
+
+  expect(device.server.getUser().aiConsent).toBe('declined');
+});
+
 it('resends again after an interrupted resend', async () => {
   const { device, syncThenRestore } = await createBackedUpDevice();
   const savedVerse = saveVerse(device.account, parseRefKey('JHN 3:16'));
