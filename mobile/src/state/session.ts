@@ -4,19 +4,15 @@ import type { AppleCredential, AuthProvider } from '../ports/auth-provider';
 import type { NotificationScheduler } from '../ports/notification-scheduler';
 import type { Unsubscribe } from '../ports/subscription';
 import { NewerFormatError } from '../storage/format-version';
-import {
-  deleteSavedSession,
-  readSavedSession,
-  writeSavedSession,
-  type SavedSession,
-} from '../storage/saved-session';
+import { deleteSavedSession, readSavedSession, writeSavedSession } from '../storage/saved-session';
 import { classifyError, type ApiFailure } from '../sync/api-failure';
 import { createSignInServer, exchangeCredential, revokeToken } from '../sync/auth-requests';
 import { openAccount, type Account, type AccountPorts } from './account';
+import { openUserStore } from './open-user-store';
 import { sendRequest } from './send-request';
 
 export interface SessionPorts
-  extends AccountPorts, Pick<AppDependencies, 'accountStores' | 'secretStore'> {
+  extends AccountPorts, Pick<AppDependencies, 'accountStores' | 'dialogs' | 'secretStore'> {
   authProvider: Omit<AuthProvider, 'SignInButton'>;
   notificationScheduler: Pick<NotificationScheduler, 'cancelAllReminders'>;
 }
@@ -79,7 +75,7 @@ export function createSession(ports: SessionPorts): Session {
     if (!savedSession) return { status: 'signedOut' };
     const { token, user } = savedSession;
     if (token === null) return { status: 'expired' };
-    const keyValueStore = await accountStores.openStore(user.id);
+    const keyValueStore = await openUserStore(ports, user);
     const account = openAccount(ports, {
       keyValueStore,
       token,
@@ -88,7 +84,7 @@ export function createSession(ports: SessionPorts): Session {
     });
     closeCallbacks = [
       account.closeAccount,
-      authProvider.subscribeToRevocation(user.id, () => void runTransition(expireSession)),
+      authProvider.subscribeToRevocation(user.id, () => void runTransition(endRevokedSession)),
     ];
     return { status: 'signedIn', account };
   }
@@ -98,14 +94,22 @@ export function createSession(ports: SessionPorts): Session {
     if (failure === 'accountDeleted') void runTransition(eraseDeletedAccount);
   }
 
-  async function revokeSavedSession(): Promise<SavedSession | undefined> {
-    const savedSession = await readSavedSession(secretStore);
-    if (savedSession?.token) revokeToken(network, savedSession.token);
-    return savedSession;
+  /** Account deletion also revokes the credential, and only the server can tell the two apart. */
+  async function endRevokedSession(): Promise<SessionState> {
+    const token = (await readSavedSession(secretStore))?.token;
+    const failure = token ? await revokeToken(network, token) : null;
+    return failure === 'accountDeleted' ? eraseDeletedAccount() : expireSession();
+  }
+
+  /** Does not wait for the server, so that it works offline. */
+  async function endSession(): Promise<SessionState> {
+    const token = (await readSavedSession(secretStore))?.token;
+    if (token) void revokeToken(network, token);
+    return eraseAccount();
   }
 
   async function expireSession(): Promise<SessionState> {
-    const savedSession = await revokeSavedSession();
+    const savedSession = await readSavedSession(secretStore);
     if (savedSession) await writeSavedSession(secretStore, { ...savedSession, token: null });
     return { status: savedSession ? 'expired' : 'signedOut' };
   }
@@ -161,7 +165,7 @@ export function createSession(ports: SessionPorts): Session {
       if (store.getState().signInStatus === 'inProgress') return;
       await completeSignIn(authProvider.requestCredential(createSignInServer(network)));
     },
-    signOut: () => runTransition(() => revokeSavedSession().then(eraseAccount)),
+    signOut: () => runTransition(endSession),
     async deleteAccount(account) {
       const { failure } = await sendRequest(account, () =>
         account.api.users.deleteAccount.mutate(),

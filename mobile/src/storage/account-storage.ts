@@ -34,6 +34,8 @@ import { NoteDraftSchema, type NoteDraft } from './note-draft';
 import { sortKeys } from './sorted-keys';
 import { openTable, openValue, type StoredValue, type Table, type TableSource } from './table';
 
+export const USER_KEY = 'user';
+
 const SyncCursorSchema = v.object({
   syncEpoch: v.string(),
   cursor: v.number(),
@@ -124,7 +126,7 @@ export function openAccountStorage(
     savedVerses: openTable(confirmedSource, 'savedVerse/', SavedVerseRecordSchema),
     savedVerseQueue: openTable(unsyncedSource, 'queue/savedVerse/', SavedVerseRecordSchema),
     noteDrafts: openTable(unsyncedSource, 'noteDraft/', NoteDraftSchema),
-    user: openValue(source, 'user', UserSchema),
+    user: openValue(source, USER_KEY, UserSchema),
     settingQueue: openTable(unsyncedSource, 'queue/setting/', v.partial(SettingsSchema)),
     pushDeviceQueue: openTable(source, 'queue/pushDevice/', PushDeviceSchema),
     dailyVerses: openTable(confirmedSource, 'dailyVerse/', DailyVerseSchema),

@@ -2,6 +2,7 @@ import type { User } from '@faith-journal/domain/users/user';
 import type { AppleCredential, SignInServer } from '../ports/auth-provider';
 import type { Network } from '../ports/network';
 import { createApiClient } from './api-client';
+import { classifyError, type ApiFailure } from './api-failure';
 
 export function createSignInServer(network: Network): SignInServer {
   const { auth } = createApiClient(network);
@@ -26,7 +27,8 @@ export function exchangeCredential(
   return auth.signInWithApple.mutate({ identityToken, authorizationCode, nonce, timezone });
 }
 
-/** Best effort: sign-out works offline, and a token that the server never revokes expires. */
-export function revokeToken(network: Network, token: string): void {
-  void Promise.allSettled([createApiClient(network, { token }).auth.signOut.mutate()]);
+/** Resolves null on success. A failure needs no retry, because an unused token expires. */
+export function revokeToken(network: Network, token: string): Promise<ApiFailure | null> {
+  const { auth } = createApiClient(network, { token });
+  return auth.signOut.mutate().then(() => null, classifyError);
 }

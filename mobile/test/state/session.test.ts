@@ -1,3 +1,4 @@
+import { buildEntry } from '@faith-journal/domain/test/build-entry';
 import { waitFor } from '@testing-library/react-native';
 import { openDraft } from '../../src/state/drafts';
 import { saveDraft } from '../../src/state/entry-actions';
@@ -6,9 +7,17 @@ import { createFakeDataPorts } from '../fakes/data-ports';
 
 const WEB_CREDENTIAL = { flow: 'web', code: 'code', codeVerifier: 'verifier' };
 
-let ports, server, session, stopSession, authProvider, cancelAllReminders, userId;
+let ports,
+  server,
+  session,
+  stopSession,
+  authProvider,
+  cancelAllReminders,
+  requestConfirmation,
+  userId;
 
 const getSessionState = () => session.store.getState().sessionState;
+const runSync = () => getSessionState().account.syncEngine.requestSync();
 const waitForStatus = (status: string) =>
   waitFor(() => expect(getSessionState().status).toBe(status));
 
@@ -16,6 +25,7 @@ beforeEach(async () => {
   ({ ports, server } = createFakeDataPorts());
   userId = server.getUser().id;
   cancelAllReminders = jest.fn();
+  requestConfirmation = jest.fn();
   authProvider = {
     requestCredential: jest.fn(async (signInServer) => ({
       flow: 'native',
@@ -29,6 +39,7 @@ beforeEach(async () => {
   session = createSession({
     ...ports,
     authProvider,
+    dialogs: { requestConfirmation },
     notificationScheduler: { cancelAllReminders },
   });
   stopSession = session.startSession();
@@ -120,9 +131,17 @@ describe('signed in', () => {
     await waitForStatus('expired');
 
     await session.signIn();
-    await getSessionState().account.syncEngine.requestSync();
+    await runSync();
 
     expect(server.listEntries()).toEqual([entry]);
+  });
+
+  it('reopens the store of the same account without a confirmation', async () => {
+    await runSync();
+
+    await session.restoreSession();
+
+    expect(requestConfirmation).not.toHaveBeenCalled();
   });
 
   it('keeps the store when the credential is revoked', async () => {
@@ -148,13 +167,20 @@ describe('signed in', () => {
 
   function deleteAccountElsewhere() {
     server.deleteAccount();
-    return getSessionState().account.syncEngine.requestSync();
+    return runSync();
+  }
+
+  async function deleteAccountAndRevokeCredential() {
+    await runSync();
+    server.deleteAccount();
+    authProvider.subscribeToRevocation.mock.lastCall[1]();
   }
 
   describe.each([
     ['sign-out while offline', signOutOffline],
     ['account deletion', () => session.deleteAccount(getSessionState().account)],
     ['account deletion on another device', deleteAccountElsewhere],
+    ['a credential revoked by account deletion', deleteAccountAndRevokeCredential],
   ])('%s', (_, endSession) => {
     beforeEach(async () => {
       await endSession();
@@ -174,5 +200,49 @@ describe('signed in', () => {
 
       expect(getSessionState().status).toBe('signedOut');
     });
+  });
+});
+
+describe('signing in after an account deletion that this phone missed', () => {
+  const oldEntry = buildEntry({ text: 'From the deleted account' });
+  const getEntry = (id: string) => getSessionState().account.storage.entries.getEntryById(id);
+
+  beforeEach(async () => {
+    server.seedEntries([oldEntry]);
+    await session.signIn();
+    await runSync();
+    server.expireSessions();
+    await runSync();
+    await waitForStatus('expired');
+    ports.clock.advanceTime(1);
+    server.deleteAccount();
+  });
+
+  it('erases the old journal when the user confirms', async () => {
+    requestConfirmation.mockResolvedValue(true);
+
+    await session.signIn();
+
+    expect(getEntry(oldEntry.id)).toBeUndefined();
+  });
+
+  it('uploads the old journal when the user keeps it', async () => {
+    requestConfirmation.mockResolvedValue(false);
+
+    await session.signIn();
+    await runSync();
+
+    expect(server.listEntries()).toEqual([oldEntry]);
+  });
+
+  it('pulls the new account from its first row when the user keeps the old journal', async () => {
+    const newEntry = buildEntry({ text: 'From the new account' });
+    server.seedEntries([newEntry]);
+    requestConfirmation.mockResolvedValue(false);
+
+    await session.signIn();
+    await runSync();
+
+    expect(getEntry(newEntry.id)).toEqual(newEntry);
   });
 });
