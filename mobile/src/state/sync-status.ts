@@ -8,7 +8,7 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** Why the last sync failed, such as `offline`. A retry is already scheduled. */
   failure: ApiFailure | null;
-  /** Entries and saved verses that wait for upload. Excludes rejected ones. */
+  /** Entries, saved verses and settings that wait for upload. Excludes rejected ones. */
   queuedCount: number;
   rejectedCount: number;
   /** From 0 to 1, or null once this phone has the whole journal. */
@@ -34,11 +34,13 @@ export function isFirstDownloadComplete({ storage }: Account): boolean {
 }
 
 export function getSyncStatus(account: Account): SyncStatus {
-  const { entries, savedVerseQueue } = account.storage;
+  const { entries, savedVerseQueue, settingQueue } = account.storage;
   const { failure, pulledRowCount, remainingRowCount, rejectionReasons } = account.syncState;
   const records = [...entries.queue.listRecords(), ...savedVerseQueue.listRecords()];
   const rejectedCount = records.filter((record) => rejectionReasons.has(record)).length;
-  const queuedCount = records.length - rejectedCount + entries.importQueue.countRecords();
+  const settings = settingQueue.listRecords().filter((setting) => !rejectionReasons.has(setting));
+  const queuedCount =
+    records.length - rejectedCount + settings.length + entries.importQueue.countRecords();
   const downloadProgress = isFirstDownloadComplete(account)
     ? null
     : pulledRowCount / Math.max(pulledRowCount + remainingRowCount, 1);

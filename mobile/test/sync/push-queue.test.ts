@@ -162,3 +162,11 @@ it('reports each change of the push state once, under one device ID', async () =
     { deviceId, enabled: false },
   ]);
 });
+
+it('counts an unsent setting as queued', async () => {
+  const device = await createSyncedDevice();
+
+  updateSettings(device.account, { aiConsent: 'declined' });
+
+  expect(getSyncStatus(device.account).queuedCount).toBe(1);
+});
