@@ -1,4 +1,5 @@
 import type { LocalDate, LocalTime } from '@faith-journal/domain/calendar/local-date';
+import type { ReminderMessage } from '@faith-journal/domain/reminders/reminder-messages';
 import type { PermissionStatus } from './permission';
 import type { Unsubscribe } from './subscription';
 
@@ -7,11 +8,6 @@ export interface ScheduledReminder {
   localDate: LocalDate;
   localTime: LocalTime;
   timeZone: string;
-}
-
-export interface ReminderMessage {
-  title: string;
-  body: string;
 }
 
 export interface NotificationScheduler {

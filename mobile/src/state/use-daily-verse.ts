@@ -16,8 +16,6 @@ export interface TodaysVerse {
   /** Null while the server chooses it. */
   ref: VerseRef | null;
   settingIndex: number;
-  /** True while ref is the phone's own choice, which the server's verse will replace. */
-  isFallback: boolean;
 }
 
 /** Requests today's verse if the phone lacks it, and changes at midnight. */
@@ -48,9 +46,5 @@ export function useDailyVerse(): TodaysVerse {
     return () => clearTimeout(timer);
   }, [account, today, ref, state, hasFailed]);
 
-  return {
-    ref,
-    settingIndex: row?.settingIndex ?? calculateSettingIndex(creationDate, today),
-    isFallback: ref !== null && state !== 'ready',
-  };
+  return { ref, settingIndex: row?.settingIndex ?? calculateSettingIndex(creationDate, today) };
 }

@@ -38,5 +38,5 @@ export function useRecommendations(entry: Entry): EntryRecommendations {
     return status === 'ready' ? entry.recommendations : matchEntryVerses(account, entry);
   }, [account, entry, status]);
 
-  return { status, recommendations, retryRequest: () => setRetry(createRetry) };
+  return { status, recommendations, retryRequest: () => setRetry(() => createRetry()) };
 }

@@ -41,7 +41,7 @@ export function openEntryStorage(
   let index = createEntryIndex(sliceKeyRange(confirmed.listKeys(), '0', '9'), getEntryByKey);
   /** Changes that index does not reflect yet. They are merged on the next read. */
   const presenceByKey = new Map<string, boolean>();
-  /** Spares a query over many entries the lookups in three tables. */
+  /** Caches the result of the lookups in three tables, for queries over many entries. */
   const visibleEntriesByKey = new Map<string, Entry>();
 
   function getIndex(): EntryIndex {

@@ -12,7 +12,7 @@ export type ApiFailure =
   /** Any other error, such as a server fault, a rate limit or a failed storage write. */
   | 'transient';
 
-const REJECTION_CODES = ['BAD_REQUEST', 'PAYLOAD_TOO_LARGE', 'UNPROCESSABLE_CONTENT', 'CONFLICT'];
+const REJECTION_CODES = ['BAD_REQUEST', 'PAYLOAD_TOO_LARGE'];
 
 export function classifyError(error: unknown): ApiFailure {
   if (!isTRPCClientError<AppRouter>(error)) return 'transient';

@@ -4,6 +4,7 @@ import {
   type LocalDate,
 } from '@faith-journal/domain/calendar/local-date';
 import { getInstant } from '@faith-journal/domain/calendar/time-zone';
+import type { ReminderMessage } from '@faith-journal/domain/reminders/reminder-messages';
 import {
   SchedulableTriggerInputTypes,
   type NotificationRequest,
@@ -12,7 +13,7 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 import * as v from 'valibot';
-import type { ReminderMessage, ScheduledReminder } from '../../ports/notification-scheduler';
+import type { ScheduledReminder } from '../../ports/notification-scheduler';
 
 export const REMINDER_CHANNEL_ID = 'reminders';
 
