@@ -13,7 +13,7 @@ export type ChapterRef = Pick<VerseRef, 'book' | 'chapter'>;
 
 const REF_KEY_PATTERN = /^(\w{3}) (\d+):(\d+)(?:-(\d+))?$/;
 
-const IntegerSchema = v.pipe(v.number('must be a number'), v.integer('must be an integer'));
+const IntegerSchema = v.custom<number>(Number.isInteger, 'must be an integer');
 
 export const VerseRefSchema: v.GenericSchema<VerseRef> = v.pipe(
   v.object({

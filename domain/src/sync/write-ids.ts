@@ -1,11 +1,12 @@
 import * as v from 'valibot';
+import { createStringSchema } from '../text/string-schema';
 
 const LOWERCASE_UUID_PATTERN = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
 
 /** Lowercase only: PostgreSQL returns UUIDs in lowercase, and IDs are compared as strings. */
-export const UuidSchema = v.pipe(
-  v.string('must be a string'),
-  v.regex(LOWERCASE_UUID_PATTERN, 'must be a lowercase UUID'),
+export const UuidSchema = createStringSchema(
+  (text) => LOWERCASE_UUID_PATTERN.test(text),
+  'must be a lowercase UUID',
 );
 
 /** A record's history: each save or deletion appends one random ID. */

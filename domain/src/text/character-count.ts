@@ -1,4 +1,5 @@
-import * as v from 'valibot';
+import type * as v from 'valibot';
+import { createStringSchema } from './string-schema';
 
 /** Counts Unicode code points. The phone and the server apply every text limit with this count. */
 export function countCharacters(text: string): number {
@@ -6,13 +7,9 @@ export function countCharacters(text: string): number {
 }
 
 export function createTextSchema(maxLength: number): v.GenericSchema<string> {
-  return v.pipe(
-    v.string('must be a string'),
-    v.check(
-      // The UTF-16 length is an upper bound of the code point count, and is free to read.
-      (text) => text.length <= maxLength || countCharacters(text) <= maxLength,
-      (issue) =>
-        `must have at most ${maxLength} characters, received ${countCharacters(issue.input)}`,
-    ),
+  return createStringSchema(
+    // The UTF-16 length is an upper bound of the code point count, and is free to read.
+    (text) => text.length <= maxLength || countCharacters(text) <= maxLength,
+    (text) => `must have at most ${maxLength} characters, received ${countCharacters(text)}`,
   );
 }
