@@ -1,5 +1,6 @@
 import { addDays, getWeekday, type LocalDate } from '../calendar/local-date';
 import { listWeekdays } from '../calendar/month-calendar';
+import { countTags } from '../entries/count-tags';
 import { EMOTION_TAGS, type EmotionTag } from '../entries/emotion-tags';
 import type { Entry } from '../entries/entry';
 import { calculateStreak } from './calculate-streak';
@@ -68,10 +69,7 @@ export function getInsightsStartDate(days: InsightsRange, today: LocalDate): Loc
 }
 
 function countTopTags(entries: readonly InsightsEntry[]): TagCount[] {
-  const countsByTag = new Map<EmotionTag, number>();
-  for (const entry of entries) {
-    for (const tag of entry.tags) countsByTag.set(tag, (countsByTag.get(tag) ?? 0) + 1);
-  }
+  const countsByTag = countTags(entries);
   return EMOTION_TAGS.map((tag) => ({ tag, entryCount: countsByTag.get(tag) ?? 0 }))
     .filter(({ entryCount }) => entryCount > 0)
     .sort((first, second) => second.entryCount - first.entryCount)

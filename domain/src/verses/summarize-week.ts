@@ -1,4 +1,5 @@
 import { addDays, type LocalDate } from '../calendar/local-date';
+import { countTags } from '../entries/count-tags';
 import type { EmotionTag } from '../entries/emotion-tags';
 import { MAX_ENTRY_TEXT_LENGTH, MAX_TAG_COUNT, type Reflection } from '../entries/entry';
 
@@ -22,11 +23,7 @@ export function summarizeWeek(entriesNewestFirst: readonly Reflection[]): Reflec
 
 /** The sort is stable, so of two equally frequent tags the more recently used one comes first. */
 function listMostFrequentTags(entries: readonly Reflection[]): EmotionTag[] {
-  const countsByTag = new Map<EmotionTag, number>();
-  for (const tag of entries.flatMap((entry) => entry.tags)) {
-    countsByTag.set(tag, (countsByTag.get(tag) ?? 0) + 1);
-  }
-  return [...countsByTag]
+  return [...countTags(entries)]
     .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
     .slice(0, MAX_TAG_COUNT)
     .map(([tag]) => tag);
