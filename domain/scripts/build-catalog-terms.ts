@@ -1,16 +1,20 @@
-import { mapWording, SEARCHABLE_TOPICS, type Wording } from '../src/passages/catalog';
+import { SEARCHABLE_TOPICS, WORDING_FIELDS } from '../src/passages/catalog';
 import { tokenizeClauses } from '../src/passages/extract-terms';
+import type { TermIndex } from '../src/passages/find-topic-matches';
 
 export function normalizePhrase(phrase: string): string {
   return tokenizeClauses(phrase).flat().join(' ');
 }
 
-/** Returns each topic's phrases as terms. Stemming them on the phone would slow the first match. */
-export function buildCatalogTerms(): Record<string, Wording> {
-  return Object.fromEntries(
-    SEARCHABLE_TOPICS.map((topic) => [
-      topic.id,
-      mapWording(topic, (phrases) => phrases.map(normalizePhrase)),
-    ]),
-  );
+/** Returns the inverted index of all phrases. Building it on the phone would slow the first match. */
+export function buildCatalogTerms(): TermIndex {
+  const index: TermIndex = { cues: {}, hints: {}, context: {} };
+  for (const topic of SEARCHABLE_TOPICS) {
+    for (const field of WORDING_FIELDS) {
+      for (const term of topic[field].map(normalizePhrase)) {
+        index[field][term] = `${index[field][term] ?? ''} ${topic.id}`.trim();
+      }
+    }
+  }
+  return index;
 }

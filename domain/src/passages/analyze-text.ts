@@ -1,38 +1,19 @@
-import catalogTerms from '../../data/catalog/terms.generated.json';
 import { detectAbuse } from '../safety/detect-abuse';
 import { detectSelfHarm } from '../safety/detect-self-harm';
-import {
-  CRISIS_PASSAGES,
-  mapWording,
-  SEARCHABLE_TOPICS,
-  type SearchableTopic,
-  type Wording,
-} from './catalog';
+import { CRISIS_PASSAGES, mapWording, type SearchableTopic, type Wording } from './catalog';
 import { extractTerms } from './extract-terms';
+import { findTopicMatches, type TopicMatch } from './find-topic-matches';
 
 /** A longer text has hints and context words of nearly every topic, so only its cues rank. */
 const MAX_SHORT_TEXT_LENGTH = 1000;
 
-export interface TopicMatch {
-  topic: SearchableTopic;
-  terms: Wording;
-}
-
 export interface TextAnalysis {
-  /** Every searchable topic, with the terms of the text that count toward its rank. */
+  /** Each topic that has a term of the text, with the terms that count toward its rank. */
   topicMatches: TopicMatch[];
   /** Topics of which the text has a cue or two hints, negated or not. */
   plausibleTopicIds: Set<string>;
   /** The only ref keys allowed for self-harm or abuse language; null for other text. */
   crisisPassages: readonly string[] | null;
-}
-
-const termsByTopicId: Record<string, Wording> = catalogTerms;
-
-function getTopicTerms(topicId: string): Wording {
-  const topicTerms = termsByTopicId[topicId];
-  if (!topicTerms) throw new Error(`topic "${topicId}" has no terms: run npm run build:catalog`);
-  return topicTerms;
 }
 
 function intersectTerms(topicTerms: Wording, textTerms: ReadonlySet<string>): Wording {
@@ -68,8 +49,7 @@ export function analyzeText(text: string): TextAnalysis {
   const topicMatches: TopicMatch[] = [];
   const plausibleTopicIds = new Set<string>();
 
-  for (const topic of SEARCHABLE_TOPICS) {
-    const foundTerms = intersectTerms(getTopicTerms(topic.id), terms);
+  for (const { topic, terms: foundTerms } of findTopicMatches([...terms])) {
     if (foundTerms.cues.length > 0 || foundTerms.hints.length > 1) plausibleTopicIds.add(topic.id);
     const matchedTerms = intersectTerms(foundTerms, affirmedTerms);
     topicMatches.push({ topic, terms: selectRankedTerms(topic, matchedTerms, text.length) });

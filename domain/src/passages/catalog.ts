@@ -25,7 +25,7 @@ export interface Topic {
   passages: readonly string[];
 }
 
-/** The ways people write about a topic, from the most telling to the least. */
+/** The ways people write about a topic, in descending order of weight. */
 export interface Wording {
   /** Words and phrases that each identify the topic. */
   cues: readonly string[];
@@ -34,6 +34,8 @@ export interface Wording {
   /** Common words that matter only in combination. */
   context: readonly string[];
 }
+
+export const WORDING_FIELDS = ['cues', 'hints', 'context'] as const;
 
 export interface SearchableTopic extends Topic, Wording {
   /** Emotion tags that accompany the topic. The first supplies further passages. */

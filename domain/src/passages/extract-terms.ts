@@ -13,18 +13,20 @@ const NEGATORS = new Set(['not', 'no']);
 /** Tokens that pass a negation on to the next token, as in "no longer feel afraid". */
 const NEGATION_CARRIERS = new Set(['feel', 'longer', 'more', 'as', 'that']);
 
-/** Returns a memoized function from a word to its token, which is empty for a stop word. */
-function createWordNormalizer(): (word: string) => string {
-  const tokensByWord = new Map(vocabulary.stopWords.map((word) => [word, '']));
-  // Stemming would merge these with unrelated words, such as "finals" with "finally".
-  for (const word of vocabulary.unstemmedWords) tokensByWord.set(word, word);
-  for (const [canonicalWord, synonyms] of Object.entries(vocabulary.synonyms)) {
-    const token = tokensByWord.get(canonicalWord) ?? stemmer(canonicalWord);
-    for (const synonym of synonyms) tokensByWord.set(synonym, token);
-  }
+/** The tokens of stop words, synonyms and unstemmed words. A stop word's token is empty. */
+const VOCABULARY_TOKENS = new Map(vocabulary.stopWords.map((word) => [word, '']));
+// Stemming would merge these with unrelated words, such as "finals" with "finally".
+for (const word of vocabulary.unstemmedWords) VOCABULARY_TOKENS.set(word, word);
+for (const [canonicalWord, synonyms] of Object.entries(vocabulary.synonyms)) {
+  const token = VOCABULARY_TOKENS.get(canonicalWord) ?? stemmer(canonicalWord);
+  for (const synonym of synonyms) VOCABULARY_TOKENS.set(synonym, token);
+}
 
+/** Returns a memoized function from a word to its token. */
+function createWordNormalizer(): (word: string) => string {
+  const tokensByWord = new Map<string, string>();
   return (word) => {
-    let token = tokensByWord.get(word);
+    let token = VOCABULARY_TOKENS.get(word) ?? tokensByWord.get(word);
     if (token === undefined) {
       token = stemmer(word);
       tokensByWord.set(word, token);

@@ -1,6 +1,6 @@
 import type { Reflection } from '../entries/entry';
-import type { TopicMatch } from './analyze-text';
 import { MOOD_TOPICS, SITUATIONS, TAG_TOPICS, type Topic } from './catalog';
+import type { TopicMatch } from './find-topic-matches';
 import { calculateMoodFit, searchTopics } from './search-topics';
 
 // On the scale of searchTopics, a situation's cue scores about 4 and a hint about 1.5.
