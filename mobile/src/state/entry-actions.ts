@@ -31,6 +31,11 @@ export function matchEntryVerses(
   return matchPassages(entry, recentRefs);
 }
 
+/** Parses the last 14 days and builds the safety detectors' tables, so that the save need not. */
+export function warmUpMatcher(account: Account, draft: Draft): void {
+  matchEntryVerses(account, { ...draft, id: draft.entryId });
+}
+
 function chooseVerseFields(account: Account, draft: Draft): VerseFields {
   // The current version comes first, because its job may have finished since the draft opened.
   const unchangedEntry = [
