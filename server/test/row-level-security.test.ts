@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { runReadTransaction, runWriteTransaction } from '../src/database/user-transaction';
@@ -62,10 +63,25 @@ describe('a user transaction', () => {
     expect((await pullChanges()).user.id).toBe(id);
   });
 
-  it('resets the role of its connection after an error', async () => {
+  it('limits a read transaction to the rows of its user', async () => {
+    const { id } = await createTestUser();
+
+    const { rows } = await runReadTransaction(database, id, ({ connection }) =>
+      connection.execute(sql`select id from users`),
+    );
+
+    expect(rows).toEqual([{ id }]);
+  });
+
+  it.each([
+    ['a read', runReadTransaction, () => Promise.resolve()],
+    ['a failed read', runReadTransaction, () => Promise.reject(new Error('Failed'))],
+    ['a write', runWriteTransaction, () => Promise.resolve()],
+    ['a failed write', runWriteTransaction, () => Promise.reject(new Error('Failed'))],
+  ])('resets the role of its connection after %s', async (_, runTransaction, callback) => {
     const user = await createTestUser();
-    const result = runReadTransaction(database, user.id, () => Promise.reject(new Error('Failed')));
-    await expect(result).rejects.toThrow('Failed');
+    const releaseEvent = once(database.pool, 'release');
+    await Promise.allSettled([runTransaction(database, user.id, callback), releaseEvent]);
 
     // The pool reuses the connection that was released last.
     const { rows } = await database.pool.query('select current_user = session_user as is_reset');

@@ -25,8 +25,10 @@ function decryptBytes(key: KeyObject, encrypted: Buffer): Buffer {
   const iv = encrypted.subarray(0, IV_BYTES);
   const decipher = createDecipheriv(ALGORITHM, key, iv, { authTagLength: AUTH_TAG_BYTES });
   decipher.setAuthTag(encrypted.subarray(-AUTH_TAG_BYTES));
-  const ciphertext = encrypted.subarray(IV_BYTES, -AUTH_TAG_BYTES);
-  return Buffer.concat([decipher.update(ciphertext), decipher.final()]);
+  const plaintext = decipher.update(encrypted.subarray(IV_BYTES, -AUTH_TAG_BYTES));
+  // In GCM, final returns no bytes. It throws unless the authentication tag matches.
+  decipher.final();
+  return plaintext;
 }
 
 /** JSON escapes lone surrogates, which UTF-8 cannot encode, so every string round-trips. */

@@ -25,83 +25,99 @@ export interface WriteTransaction extends UserTransaction {
 
 export class UserNotFoundError extends Error {}
 
+const BEGIN_SQL = { read: 'begin isolation level repeatable read read only', write: 'begin' };
+
 const getConnection = memoize((client: PoolClient) => createConnection(client));
 
-const getUserStatement = memoize((connection: Connection) => {
+/** Each statement selects the user, and limits the rest of the transaction to that user's rows. */
+const getUserStatements = memoize((connection: Connection) => {
   const { lastActiveAt, encryptedAppleGrant, ...columns } = getTableColumns(users);
-  return connection
-    .select({ ...columns, syncEpoch: sql<string>`(select ${syncState.epoch} from ${syncState})` })
-    .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('select_transaction_user');
+  const fields = {
+    ...columns,
+    syncEpoch: sql<string>`(select ${syncState.epoch} from ${syncState})`,
+    securitySettings: sql`
+      set_config('role', 'journal_user', true) || set_config('app.user_id', ${users.id}, true)`,
+  };
+  const isUser = eq(users.id, sql.placeholder('userId'));
+  return {
+    read: connection.select(fields).from(users).where(isUser).prepare('select_user'),
+    write: connection
+      .select(fields)
+      .from(users)
+      .where(isUser)
+      .for('no key update')
+      .prepare('lock_user'),
+  };
 });
 
 /** Runs callback on one read-only snapshot. Throws UserNotFoundError for a deleted user. */
-export function runReadTransaction<Result>(
+export async function runReadTransaction<Result>(
   database: Database,
   userId: string,
   callback: (transaction: UserTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const beginSql = 'begin isolation level repeatable read read only';
-  return runTransaction(database, userId, beginSql, async (transaction, client) => {
-    const result = await callback(transaction);
-    await client.query('commit');
-    return result;
-  });
+  const client = await database.pool.connect();
+  try {
+    return await callback(await beginTransaction(database, client, userId, 'read'));
+  } finally {
+    // Nothing was written, so the result need not wait for the end of the transaction.
+    void abortTransaction(client);
+  }
 }
 
 /**
  * Runs callback under the user's row lock, so sync versions commit in increasing order. Throws
  * UserNotFoundError for a deleted user.
  */
-export function runWriteTransaction<Result>(
+export async function runWriteTransaction<Result>(
   database: Database,
   userId: string,
   callback: (transaction: WriteTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const userFilter = `id = ${escapeLiteral(userId)}`;
-  const beginSql = `begin; select from users where ${userFilter} for no key update`;
-  return runTransaction(database, userId, beginSql, async (transaction, client) => {
-    let syncVersion = transaction.initialSyncVersion;
-    const result = await callback({ ...transaction, allocateSyncVersion: () => ++syncVersion });
-    const updateSql = `update users set sync_version = ${syncVersion} where ${userFilter}`;
-    const hasChangedRows = syncVersion > transaction.initialSyncVersion;
-    await client.query(hasChangedRows ? `${updateSql}; commit` : 'commit');
-    return result;
-  });
-}
-
-async function runTransaction<Result>(
-  database: Database,
-  userId: string,
-  beginSql: string,
-  runAndCommit: (transaction: UserTransaction, client: PoolClient) => Promise<Result>,
-): Promise<Result> {
   const client = await database.pool.connect();
   try {
-    const connection = getConnection(client);
+    const transaction = await beginTransaction(database, client, userId, 'write');
+    let syncVersion = transaction.initialSyncVersion;
+    const result = await callback({ ...transaction, allocateSyncVersion: () => ++syncVersion });
     // A query with several statements takes no parameters, so userId is escaped.
-    const [, [row]] = await Promise.all([
-      client.query(
-        `${beginSql}; set local role journal_user; set local app.user_id = ${escapeLiteral(userId)}`,
-      ),
-      getUserStatement(connection).execute({ userId }),
-    ]);
-    if (!row) throw new UserNotFoundError('userId names no user');
-
-    const { encryptedDataKey, syncEpoch, syncVersion, createdAt, ...userFields } = row;
-    const user = { ...userFields, createdAt: createdAt.toISOString() };
-    const dataKey = decryptDataKey(database.masterKey, encryptedDataKey);
-    const transaction = { connection, user, dataKey, syncEpoch, initialSyncVersion: syncVersion };
-    const result = await runAndCommit(transaction, client);
+    const updateSql = `update users set sync_version = ${syncVersion} where id = ${escapeLiteral(userId)}`;
+    const hasChangedRows = syncVersion > transaction.initialSyncVersion;
+    await client.query(hasChangedRows ? `${updateSql}; commit` : 'commit');
     client.release();
     return result;
   } catch (error) {
-    // A client that cannot roll back is destroyed, so that no later query inherits its role.
-    await client.query('rollback').then(
-      () => client.release(),
-      () => client.release(true),
-    );
+    await abortTransaction(client);
     throw error;
   }
+}
+
+async function beginTransaction(
+  { masterKey }: Database,
+  client: PoolClient,
+  userId: string,
+  mode: keyof typeof BEGIN_SQL,
+): Promise<UserTransaction> {
+  const connection = getConnection(client);
+  const [, [row]] = await Promise.all([
+    client.query(BEGIN_SQL[mode]),
+    getUserStatements(connection)[mode].execute({ userId }),
+  ]);
+  if (!row) throw new UserNotFoundError('userId names no user');
+
+  const { securitySettings, encryptedDataKey, syncEpoch, syncVersion, createdAt, ...fields } = row;
+  return {
+    connection,
+    user: { ...fields, createdAt: createdAt.toISOString() },
+    dataKey: decryptDataKey(masterKey, encryptedDataKey),
+    syncEpoch,
+    initialSyncVersion: syncVersion,
+  };
+}
+
+/** Releases client. One that cannot roll back is destroyed, so that no query inherits its role. */
+function abortTransaction(client: PoolClient): Promise<void> {
+  return client.query('rollback').then(
+    () => client.release(),
+    () => client.release(true),
+  );
 }

@@ -1,9 +1,17 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Connection } from '../database/database';
 import { JOB_SCHEMAS } from '../database/job-schemas';
+import { memoize } from '../database/memoize';
 
 /** Identifies the record that a job works on. It never holds journal text. */
 type JobPayload = { userId: string } & Record<string, string>;
+
+const getEnqueueStatement = memoize((connection: Connection) =>
+  connection
+    .select({})
+    .from(sql`enqueue_jobs(${sql.placeholder('taskName')}, ${sql.placeholder('jobs')})`)
+    .prepare('enqueue_jobs'),
+);
 
 /** Every job key starts with the user's ID, which is how account deletion finds the user's jobs. */
 function formatJobKeyPrefix(userId: string): string {
@@ -27,9 +35,10 @@ export async function enqueueJobs(
   payloads: readonly JobPayload[],
 ): Promise<void> {
   if (payloads.length === 0) return;
-  await connection.execute(
-    sql`select enqueue_jobs(${taskName}, ${serializeJobs(taskName, payloads)})`,
-  );
+  await getEnqueueStatement(connection).execute({
+    taskName,
+    jobs: serializeJobs(taskName, payloads),
+  });
 }
 
 /** Enqueues jobs of a batch task. A user transaction lacks the privilege. */
