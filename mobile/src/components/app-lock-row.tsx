@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { UnlockMethod } from '../ports/device-lock';
 import { useAccount } from '../state/account-context';
 import { useDependencies } from '../state/dependencies-context';
-import { updateDevicePreferences } from '../state/settings';
+import { updateDevicePreferences } from '../state/device-preferences';
 import { useDevicePreferences } from '../state/use-settings';
 import { useSystemSetting } from '../state/use-system-setting';
 import { SwitchRow } from '../ui/switch-row';

@@ -1,7 +1,7 @@
 import type { PermissionStatus } from '../ports/permission';
 import { useAccount } from '../state/account-context';
 import { useDependencies } from '../state/dependencies-context';
-import { reportPushDevice } from '../state/settings';
+import { reportPushDevice } from '../state/device-preferences';
 import { useSystemSetting } from '../state/use-system-setting';
 
 interface NotificationPermission {

@@ -3,7 +3,7 @@ import { planReminders, type Reminder } from '@faith-journal/domain/reminders/pl
 import { chooseReminderMessage } from '@faith-journal/domain/reminders/reminder-messages';
 import type { NotificationScheduler } from '../ports/notification-scheduler';
 import type { Account } from './account';
-import { getDevicePreferences, updateDevicePreferences } from './settings';
+import { getDevicePreferences, updateDevicePreferences } from './device-preferences';
 
 export interface ReminderSchedule {
   /** Null while reminders are off or not permitted. */

@@ -4,8 +4,9 @@ import type { Unsubscribe } from '../ports/subscription';
 import { getEntryDate } from '../storage/entry-key';
 import { sliceKeyRange } from '../storage/sorted-keys';
 import type { Account } from './account';
+import { getDevicePreferences, reportPushDevice } from './device-preferences';
 import { reconcileReminders, type ReminderSchedule } from './reconcile-reminders';
-import { getDevicePreferences, getSettings, reportPushDevice } from './settings';
+import { getSettings } from './settings';
 
 const MAX_LOCAL_DATE = '9999-12-31';
 

@@ -1,7 +1,8 @@
 import type { User } from '@faith-journal/domain/users/user';
 import type { DevicePreferences } from '../storage/device-preferences';
 import { useAccountSelector } from './account-context';
-import { getDevicePreferences, getSettings } from './settings';
+import { getDevicePreferences } from './device-preferences';
+import { getSettings } from './settings';
 
 export function useSettings(): User {
   return useAccountSelector(getSettings);

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { createAppLock } from '../../src/features/app-lock/app-lock';
 import { trackSystemPrompts } from '../../src/features/app-lock/track-system-prompts';
-import { updateDevicePreferences } from '../../src/state/settings';
+import { updateDevicePreferences } from '../../src/state/device-preferences';
 import { flushPromises } from '../adapters/flush-promises';
 import { createFakeDevicePorts } from '../fakes/device-ports';
 import { createTestDevice } from '../state/test-device';

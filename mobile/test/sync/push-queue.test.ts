@@ -1,5 +1,6 @@
+import { reportPushDevice } from '../../src/state/device-preferences';
 import { answerAiConsent } from '../../src/state/entry-actions';
-import { getSettings, reportPushDevice, updateSettings } from '../../src/state/settings';
+import { getSettings, updateSettings } from '../../src/state/settings';
 import { getEntryStatus, getSyncStatus } from '../../src/state/sync-status';
 import { REJECTION_MESSAGE } from '../fakes/server-procedures';
 import { createDeviceWithEntry, createSyncedDevice, listSortedTexts } from '../state/test-device';

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LifecycleState } from '../../ports/app-lifecycle';
 import type { Unsubscribe } from '../../ports/subscription';
 import type { Account } from '../../state/account';
-import { getDevicePreferences } from '../../state/settings';
+import { getDevicePreferences } from '../../state/device-preferences';
 import type { SystemPromptTracker } from './track-system-prompts';
 
 /** Android reports no further change when the user leaves the app from one of its prompts. */

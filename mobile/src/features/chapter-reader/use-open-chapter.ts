@@ -2,8 +2,8 @@ import { formatChapter, type ChapterRef } from '@faith-journal/domain/bible/vers
 import { useAppNavigation } from '../../components/use-app-navigation';
 import { useAccount } from '../../state/account-context';
 import { useDependencies } from '../../state/dependencies-context';
+import { updateDevicePreferences } from '../../state/device-preferences';
 import { runOptionalWrite } from '../../state/run-optional-write';
-import { updateDevicePreferences } from '../../state/settings';
 
 /**
  * Returns a function that shows a chapter without growing the stack: it reuses the reader if there

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useAccount } from '../../state/account-context';
 import { useDependencies } from '../../state/dependencies-context';
-import { getDevicePreferences, updateDevicePreferences } from '../../state/settings';
+import { getDevicePreferences, updateDevicePreferences } from '../../state/device-preferences';
 import { useSystemSetting } from '../../state/use-system-setting';
 
 const SPEECH_PROVIDER_NAME = Platform.OS === 'android' ? 'Google' : 'Apple';

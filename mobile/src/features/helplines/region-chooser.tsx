@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccountAction } from '../../components/use-account-action';
 import { useDependencies } from '../../state/dependencies-context';
-import { updateDevicePreferences } from '../../state/settings';
+import { updateDevicePreferences } from '../../state/device-preferences';
 import { useHelplineRegion } from '../../state/use-helpline-region';
 import { AppPressable } from '../../ui/app-pressable';
 import { Card } from '../../ui/card';

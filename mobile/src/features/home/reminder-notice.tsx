@@ -2,7 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useNotificationPermission } from '../../components/use-notification-permission';
 import { useAccountAction } from '../../components/use-account-action';
-import { updateDevicePreferences } from '../../state/settings';
+import { updateDevicePreferences } from '../../state/device-preferences';
 import { useDevicePreferences, useSettings } from '../../state/use-settings';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
