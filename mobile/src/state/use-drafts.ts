@@ -50,8 +50,12 @@ function createDraftEditor(account: Account, options?: DraftOptions): StoreApi<D
 export function useDraftEditor(options?: DraftOptions): DraftEditor {
   const account = useAccount();
   const [editorStore] = useState(() => createDraftEditor(account, options));
-  // Other screens see the draft once the editor closes.
-  useEffect(() => account.notifyChange, [account]);
+  useEffect(() => {
+    // Other screens see the draft once the editor closes.
+    return () => {
+      account.notifyChange();
+    };
+  }, [account]);
   return useStore(editorStore);
 }
 

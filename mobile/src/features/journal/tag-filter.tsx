@@ -1,3 +1,4 @@
+import { countTags } from '@faith-journal/domain/entries/count-tags';
 import {
   EMOTION_TAGS,
   getTagLabel,
@@ -22,12 +23,10 @@ interface TagFilterProps {
 
 function listTagsByUsage({ storage }: Account): EmotionTag[] {
   const entries = listRecentEntries(storage.entries.getIndex(), SAMPLE_ENTRY_COUNT);
-  return EMOTION_TAGS.map((tag) => ({
-    tag,
-    entryCount: entries.filter((entry) => entry.tags.includes(tag)).length,
-  }))
-    .sort((first, second) => second.entryCount - first.entryCount)
-    .map(({ tag }) => tag);
+  const countsByTag = countTags(entries);
+  return [...EMOTION_TAGS].sort(
+    (first, second) => (countsByTag.get(second) ?? 0) - (countsByTag.get(first) ?? 0),
+  );
 }
 
 export const TagFilter = memo(function TagFilter({
