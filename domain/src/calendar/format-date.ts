@@ -62,39 +62,74 @@ export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }
 
-function formatYearSuffix(date: LocalDate, today: LocalDate | undefined): string {
-  return today && getYear(today) === getYear(date) ? '' : `, ${getYear(date)}`;
-}
-
 /** Returns "January 2027". */
 export function formatMonth(month: LocalMonth): string {
   return `${getMonthName(month)} ${getYear(month)}`;
 }
 
-/** Returns "Jan 6" in the year of today, otherwise (or without today) "Jan 6, 2026". */
-export function formatShortDate(date: LocalDate, today?: LocalDate): string {
-  return `${getShortMonthName(date)} ${getDayOfMonth(date)}${formatYearSuffix(date, today)}`;
+function joinDateParts(
+  date: LocalDate,
+  monthName: string,
+  usesDayFirstDates: boolean,
+  today: LocalDate | undefined,
+): string {
+  const day = getDayOfMonth(date);
+  const year = getYear(date);
+  if (today && getYear(today) === year) {
+    return usesDayFirstDates ? `${day} ${monthName}` : `${monthName} ${day}`;
+  }
+  return usesDayFirstDates ? `${day} ${monthName} ${year}` : `${monthName} ${day}, ${year}`;
 }
 
-/** Returns "January 6", with the year as in formatShortDate. */
-export function formatMediumDate(date: LocalDate, today?: LocalDate): string {
-  return `${getMonthName(date)} ${getDayOfMonth(date)}${formatYearSuffix(date, today)}`;
+/** Returns "Jan 6" or "6 Jan" in the year of today. Otherwise, or without today, adds the year. */
+export function formatShortDate(
+  date: LocalDate,
+  usesDayFirstDates: boolean,
+  today?: LocalDate,
+): string {
+  return joinDateParts(date, getShortMonthName(date), usesDayFirstDates, today);
 }
 
-/** Returns "Saturday, January 9", with the year as in formatShortDate. */
-export function formatLongDate(date: LocalDate, today?: LocalDate): string {
-  return `${getWeekdayName(getWeekday(date))}, ${formatMediumDate(date, today)}`;
+/** Returns "January 6" or "6 January", with the year as in formatShortDate. */
+export function formatMediumDate(
+  date: LocalDate,
+  usesDayFirstDates: boolean,
+  today?: LocalDate,
+): string {
+  return joinDateParts(date, getMonthName(date), usesDayFirstDates, today);
+}
+
+/** Returns "Saturday, January 9" or "Saturday 9 January", with the year as in formatShortDate. */
+export function formatLongDate(
+  date: LocalDate,
+  usesDayFirstDates: boolean,
+  today?: LocalDate,
+): string {
+  const weekdayName = getWeekdayName(getWeekday(date));
+  const mediumDate = formatMediumDate(date, usesDayFirstDates, today);
+  return usesDayFirstDates ? `${weekdayName} ${mediumDate}` : `${weekdayName}, ${mediumDate}`;
 }
 
 /** Returns "Today", "Yesterday" or the long date. */
-export function formatDayHeading(date: LocalDate, today: LocalDate): string {
-  return RELATIVE_DAY_NAMES[countDaysBetween(date, today)] ?? formatLongDate(date, today);
+export function formatDayHeading(
+  date: LocalDate,
+  usesDayFirstDates: boolean,
+  today: LocalDate,
+): string {
+  const ageDays = countDaysBetween(date, today);
+  return RELATIVE_DAY_NAMES[ageDays] ?? formatLongDate(date, usesDayFirstDates, today);
 }
 
 /** Returns "Today", "Yesterday", the weekday within the last week, or the short date. */
-export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+export function formatRelativeDate(
+  date: LocalDate,
+  usesDayFirstDates: boolean,
+  today: LocalDate,
+): string {
   const ageDays = countDaysBetween(date, today);
-  if (ageDays < 0 || ageDays >= DAYS_PER_WEEK) return formatShortDate(date, today);
+  if (ageDays < 0 || ageDays >= DAYS_PER_WEEK) {
+    return formatShortDate(date, usesDayFirstDates, today);
+  }
   return RELATIVE_DAY_NAMES[ageDays] ?? getWeekdayName(getWeekday(date));
 }
 

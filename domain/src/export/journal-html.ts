@@ -18,6 +18,7 @@ export interface JournalHtmlOptions {
   /** A licensed translation is replaced by the KJV, since its text may not be exported. */
   translation: Translation;
   uses24HourClock: boolean;
+  usesDayFirstDates: boolean;
 }
 
 const SEPARATOR = ' · ';
@@ -29,19 +30,26 @@ function renderUserText(text: string | null): string {
   return `<div class="user-text">${paragraphs.join('')}</div>`;
 }
 
-function renderCover(sortedEntries: readonly Entry[], today: LocalDate): string {
+function renderCover(
+  sortedEntries: readonly Entry[],
+  { today, usesDayFirstDates }: JournalHtmlOptions,
+): string {
   const boundaryEntries = [...sortedEntries.slice(0, 1), ...sortedEntries.slice(-1)];
   const boundaryMonths = new Set(boundaryEntries.map((entry) => formatMonth(entry.localDate)));
   const entryCount = formatEntryCount(sortedEntries.length);
+  const exportDate = formatMediumDate(today, usesDayFirstDates);
   return `<header class="cover">
 ${COVER_ILLUSTRATION}
 <h1>My Journal</h1>
 <p class="period">${[...boundaryMonths].join(' to ')}</p>
-<p class="details">Faith Mood Journal<br>${entryCount}${SEPARATOR}${formatMediumDate(today)}</p>
+<p class="details">Faith Mood Journal<br>${entryCount}${SEPARATOR}${exportDate}</p>
 </header>`;
 }
 
-function renderEntry(entry: Entry, uses24HourClock: boolean): string {
+function renderEntry(
+  entry: Entry,
+  { uses24HourClock, usesDayFirstDates }: JournalHtmlOptions,
+): string {
   const details = [
     formatTime(entry.localTime, uses24HourClock),
     `${getMoodLabel(entry.mood)}, ${entry.mood} of ${MAX_MOOD}`,
@@ -49,20 +57,20 @@ function renderEntry(entry: Entry, uses24HourClock: boolean): string {
   ];
   const references = entry.recommendations.map(({ ref }) => formatRef(ref)).join(SEPARATOR);
   return `<article>
-<h3>${formatLongDate(entry.localDate)}</h3>
+<h3>${formatLongDate(entry.localDate, usesDayFirstDates)}</h3>
 <p class="details">${details.join(SEPARATOR)}</p>
 ${renderUserText(entry.text)}
 ${references ? `<p class="references">${references}</p>` : ''}
 </article>`;
 }
 
-function renderEntries(sortedEntries: readonly Entry[], uses24HourClock: boolean): string {
+function renderEntries(sortedEntries: readonly Entry[], options: JournalHtmlOptions): string {
   const fragments: string[] = [];
   let previousMonth = '';
   for (const entry of sortedEntries) {
     const month = formatMonth(entry.localDate);
     if (month !== previousMonth) fragments.push(`<h2>${month}</h2>`);
-    fragments.push(renderEntry(entry, uses24HourClock));
+    fragments.push(renderEntry(entry, options));
     previousMonth = month;
   }
   return fragments.join('\n');
@@ -90,7 +98,7 @@ function renderSavedVerses(savedVerses: readonly SavedVerse[], translation: Tran
 /** Returns a self-contained document for printing to PDF: cover, entries and saved verses. */
 export function buildJournalHtml(
   { entries, savedVerses }: JournalContent,
-  { today, translation, uses24HourClock }: JournalHtmlOptions,
+  options: JournalHtmlOptions,
 ): string {
   const sortedEntries = [...entries].sort(compareEntries);
   return `<!doctype html>
@@ -102,9 +110,9 @@ export function buildJournalHtml(
 <style>${JOURNAL_STYLESHEET}</style>
 </head>
 <body>
-${renderCover(sortedEntries, today)}
-${renderEntries(sortedEntries, uses24HourClock)}
-${renderSavedVerses(savedVerses, translation)}
+${renderCover(sortedEntries, options)}
+${renderEntries(sortedEntries, options)}
+${renderSavedVerses(savedVerses, options.translation)}
 </body>
 </html>`;
 }

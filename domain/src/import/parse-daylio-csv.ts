@@ -32,8 +32,10 @@ function describeUnreadableValue(fieldLabel: string, value: string, example: str
   return `The ${fieldLabel} ${quoteValue(value)} couldn’t be read. Write it like ${example}.`;
 }
 
-function refuseAmbiguousDate(row: DatedRow): ImportRefusal {
-  const readings = row.possibleDates.map((date) => formatMediumDate(date)).join(' or ');
+function refuseAmbiguousDate(row: DatedRow, usesDayFirstDates: boolean): ImportRefusal {
+  const readings = row.possibleDates
+    .map((date) => formatMediumDate(date, usesDayFirstDates))
+    .join(' or ');
   return createRefusal(
     `On line ${row.firstLine}, ${quoteValue(getDateText(row))} could mean ${readings}. Write the dates like ${getDateExample(row)}, or export the file from Daylio again.`,
   );
@@ -68,7 +70,10 @@ function parseRow(row: DatedRow): SourceEntry | SkippedRow {
 }
 
 /** Reads any generation of Daylio's CSV export, also after a spreadsheet has saved it again. */
-export function parseDaylioCsv(text: string): ImportFile | ImportRefusal {
+export function parseDaylioCsv(
+  text: string,
+  usesDayFirstDates = false,
+): ImportFile | ImportRefusal {
   const rows = readDaylioRows(text, MAX_IMPORT_ENTRY_COUNT + 1);
   if (!rows) {
     return createRefusal(
@@ -86,7 +91,7 @@ export function parseDaylioCsv(text: string): ImportFile | ImportRefusal {
 
   const datedRows = resolveRowDates(rows);
   const ambiguousRow = datedRows.find((row) => row.possibleDates.length > 1);
-  if (ambiguousRow) return refuseAmbiguousDate(ambiguousRow);
+  if (ambiguousRow) return refuseAmbiguousDate(ambiguousRow, usesDayFirstDates);
 
   const results = datedRows.map(parseRow);
   return {

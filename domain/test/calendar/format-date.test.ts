@@ -2,8 +2,10 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import {
   formatDayHeading,
   formatLongDate,
+  formatMediumDate,
   formatMonth,
   formatRelativeDate,
+  formatShortDate,
   formatTime,
   getShortWeekdayName,
 } from '../../src/calendar/format-date';
@@ -20,12 +22,12 @@ describe('formatLongDate', () => {
     (timeZone) => {
       vi.stubEnv('TZ', timeZone);
 
-      expect(formatLongDate(TODAY, TODAY)).toBe('Saturday, January 9');
+      expect(formatLongDate(TODAY, false, TODAY)).toBe('Saturday, January 9');
     },
   );
 
   it('includes the year when today is omitted', () => {
-    expect(formatLongDate(TODAY)).toBe('Saturday, January 9, 2027');
+    expect(formatLongDate(TODAY, false)).toBe('Saturday, January 9, 2027');
   });
 });
 
@@ -37,7 +39,7 @@ describe('formatDayHeading', () => {
     ['2027-01-07', 'Thursday, January 7'],
     ['2026-12-31', 'Thursday, December 31, 2026'],
   ])('formats %s as %s', (date, expected) => {
-    expect(formatDayHeading(date, TODAY)).toBe(expected);
+    expect(formatDayHeading(date, false, TODAY)).toBe(expected);
   });
 });
 
@@ -50,7 +52,21 @@ describe('formatRelativeDate', () => {
     ['2027-01-02', 'Jan 2'],
     ['2026-12-28', 'Dec 28, 2026'],
   ])('formats %s as %s', (date, expected) => {
-    expect(formatRelativeDate(date, TODAY)).toBe(expected);
+    expect(formatRelativeDate(date, false, TODAY)).toBe(expected);
+  });
+});
+
+describe('day-first order', () => {
+  it.each([
+    ['9 Jan', formatShortDate, TODAY],
+    ['28 Dec 2026', formatShortDate, '2026-12-28'],
+    ['9 January', formatMediumDate, TODAY],
+    ['28 December 2026', formatMediumDate, '2026-12-28'],
+    ['Saturday 9 January', formatLongDate, TODAY],
+    ['Monday 28 December 2026', formatDayHeading, '2026-12-28'],
+    ['2 Jan', formatRelativeDate, '2027-01-02'],
+  ])('writes %s', (expected, formatDate, date) => {
+    expect(formatDate(date, true, TODAY)).toBe(expected);
   });
 });
 

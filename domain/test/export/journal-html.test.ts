@@ -13,10 +13,11 @@ const MARKUP = '</p><script>alert("x")</script> <img src=x> &amp; <3';
 function renderJournal(
   { entries = [], savedVerses = [] }: Partial<JournalContent>,
   translation: Translation = 'KJV',
+  usesDayFirstDates = false,
 ) {
   return buildJournalHtml(
     { entries, savedVerses },
-    { today: '2027-01-09', translation, uses24HourClock: false },
+    { today: '2027-01-09', translation, uses24HourClock: false, usesDayFirstDates },
   );
 }
 
@@ -35,6 +36,19 @@ describe('buildJournalHtml', () => {
 
   it('states the period on the cover', () => {
     expect(listTexts(renderJournal({ entries }), 'p')).toContain('December 2026 to January 2027');
+  });
+
+  it.each([
+    ['Saturday, January 2, 2027', false],
+    ['Saturday 2 January 2027', true],
+  ])('dates an entry %s when usesDayFirstDates is %s', (expected, usesDayFirstDates) => {
+    const html = renderJournal({ entries }, 'KJV', usesDayFirstDates);
+
+    expect(listTexts(html, 'h3')).toContain(expected);
+  });
+
+  it('dates the cover with the day first when usesDayFirstDates is true', () => {
+    expect(renderJournal({}, 'KJV', true)).toContain('9 January 2027');
   });
 
   it('states the details of an entry', () => {

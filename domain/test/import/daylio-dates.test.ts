@@ -54,6 +54,12 @@ describe('Daylio dates', () => {
     });
   });
 
+  it('writes the readings of an ambiguous date in day-first order', () => {
+    expect(parseDaylioCsv(buildDaylioCsv({ full_date: '01/02/2024' }), true)).toMatchObject({
+      message: expect.stringContaining('1 February 2024 or 2 January 2024'),
+    });
+  });
+
   it('refuses an ambiguous date when other rows use both orders', () => {
     const rows = ['13/02/2024', '02/13/2024', '01/02/2024'].map((date) => ({ full_date: date }));
 

@@ -1,6 +1,7 @@
 import { isTimeZone } from '@faith-journal/domain/calendar/time-zone';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import type { DeviceLocale } from '../ports/device-locale';
+import { isDayFirstLocale } from './date-order';
 
 /** Hermes rejects some IANA names. Its own zone is the fallback, as it is stale after travel. */
 function resolveTimeZone(systemTimeZone: string | null): string {
@@ -19,6 +20,7 @@ export const deviceLocale: DeviceLocale = {
       timeZone: resolveTimeZone(calendar.timeZone),
       firstWeekday: (calendar.firstWeekday ?? Weekday.SUNDAY) - Weekday.SUNDAY,
       uses24HourClock: calendar.uses24hourClock ?? false,
+      usesDayFirstDates: isDayFirstLocale(locale.languageTag),
     };
   },
 };

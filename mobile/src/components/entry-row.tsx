@@ -17,13 +17,13 @@ import { useAppNavigation } from './use-app-navigation';
 export function EntryRow({ entry }: { entry: Entry }): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
-  const { uses24HourClock } = useLocaleSettings();
+  const { uses24HourClock, usesDayFirstDates } = useLocaleSettings();
   const isLargeText = useLargeText();
   const moodLabel = getMoodLabel(entry.mood);
   const dateLabel =
     entry.localDate === today
       ? formatTime(entry.localTime, uses24HourClock)
-      : formatRelativeDate(entry.localDate, today);
+      : formatRelativeDate(entry.localDate, usesDayFirstDates, today);
   const excerpt = createExcerpt(entry.text) || entry.tags.map(getTagLabel).join(', ');
   return (
     <AppPressable

@@ -8,6 +8,8 @@ export interface LocaleSettings {
   /** 0 for Sunday through 6 for Saturday. */
   firstWeekday: number;
   uses24HourClock: boolean;
+  /** True for "9 January", false for "January 9". */
+  usesDayFirstDates: boolean;
 }
 
 export interface DeviceLocale {

@@ -2,7 +2,11 @@ import { createPickers } from '../../src/adapters/pickers/pickers';
 import { renderWithTheme } from './render-with-theme';
 
 const { DatePicker, TimePicker } = createPickers({
-  getLocaleSettings: () => ({ timeZone: 'Pacific/Auckland', uses24HourClock: false }),
+  getLocaleSettings: () => ({
+    timeZone: 'Pacific/Auckland',
+    uses24HourClock: false,
+    usesDayFirstDates: false,
+  }),
 });
 
 export function renderTimePicker() {

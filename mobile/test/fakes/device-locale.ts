@@ -7,6 +7,7 @@ export function createFakeDeviceLocale() {
     timeZone: 'America/Chicago',
     firstWeekday: 0,
     uses24HourClock: false,
+    usesDayFirstDates: false,
   };
   return {
     getLocaleSettings: () => ({ ...settings }),

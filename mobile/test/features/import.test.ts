@@ -172,7 +172,7 @@ describe('result', () => {
   it('reports an entry that failed validation as skipped', () => {
     const plan = planImport(parseImportFile(SHORT_CSV), { entries: [], savedVerses: [] });
 
-    const report = createImportReport(plan, { entries: [plan.entries[1]], savedVerses: [] });
+    const report = createImportReport(plan, false, { entries: [plan.entries[1]], savedVerses: [] });
 
     expect(report).toMatchObject({
       title: '1 entry added',

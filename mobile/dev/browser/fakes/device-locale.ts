@@ -1,3 +1,4 @@
+import { isDayFirstLocale } from '../../../src/adapters/date-order';
 import type { DeviceLocale } from '../../../src/ports/device-locale';
 
 export const fakeDeviceLocale: DeviceLocale = {
@@ -11,6 +12,7 @@ export const fakeDeviceLocale: DeviceLocale = {
       timeZone,
       firstWeekday: 0,
       uses24HourClock: !hour12,
+      usesDayFirstDates: isDayFirstLocale(locale),
     };
   },
 };

@@ -33,11 +33,11 @@ export function createPickers(deviceLocale: DeviceLocale): Pickers {
     onChange,
     accessibilityLabel,
   }: DatePickerProps): ReactElement {
-    const { timeZone } = deviceLocale.getLocaleSettings();
+    const { timeZone, usesDayFirstDates } = deviceLocale.getLocaleSettings();
     return (
       <PickerControl
         accessibilityLabel={accessibilityLabel}
-        valueText={formatShortDate(value)}
+        valueText={formatShortDate(value, usesDayFirstDates)}
         options={{
           mode: 'date',
           value: getInstant({ localDate: value, localTime: '12:00' }, timeZone),

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnsaveVerse } from '../../components/use-unsave-verse';
 import { VerseCard } from '../../components/verse-card';
-import { useLocalDate, useToday } from '../../state/use-local-time';
+import { useLocalDate, useLocaleSettings, useToday } from '../../state/use-local-time';
 import { useSavedVerseRejectionReason } from '../../state/use-saved-verses';
 import { Notice } from '../../ui/notice';
 import { spacing } from '../../ui/tokens';
@@ -19,6 +19,7 @@ const UNSAVE_ACTION = { name: 'unsave', label: 'Unsave' };
 export function SavedVerseCard({ savedVerse }: { savedVerse: SavedVerse }): ReactElement {
   const { ref: verseRef, savedAt } = savedVerse;
   const today = useToday();
+  const { usesDayFirstDates } = useLocaleSettings();
   const rejectionReason = useSavedVerseRejectionReason(verseRef);
   const unsaveVerse = useUnsaveVerse();
   const savedDate = useLocalDate(savedAt);
@@ -26,7 +27,7 @@ export function SavedVerseCard({ savedVerse }: { savedVerse: SavedVerse }): Reac
     <SwipeToUnsave onUnsave={() => unsaveVerse(savedVerse)}>
       <VerseCard
         verseRef={verseRef}
-        caption={formatShortDate(savedDate, today)}
+        caption={formatShortDate(savedDate, usesDayFirstDates, today)}
         accessibilityActions={[UNSAVE_ACTION]}
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === UNSAVE_ACTION.name) unsaveVerse(savedVerse);

@@ -3,7 +3,7 @@ import { getMoodLabel } from '@faith-journal/domain/entries/mood';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Draft } from '../../state/use-drafts';
-import { useToday } from '../../state/use-local-time';
+import { useLocaleSettings, useToday } from '../../state/use-local-time';
 import { AppPressable } from '../../ui/app-pressable';
 import { AppText } from '../../ui/app-text';
 import { MoodFace } from '../../ui/mood-face';
@@ -19,7 +19,8 @@ interface DraftSummaryProps {
 /** What the earlier steps set. At large text sizes the tags give their space to the editor. */
 export function DraftSummary({ draft, onPress }: DraftSummaryProps): ReactElement {
   const isLargeText = useLargeText();
-  const dateLabel = formatRelativeDate(draft.localDate, useToday());
+  const { usesDayFirstDates } = useLocaleSettings();
+  const dateLabel = formatRelativeDate(draft.localDate, usesDayFirstDates, useToday());
   return (
     <AppPressable
       aria-label={`Change mood or date: ${[getMoodLabel(draft.mood), dateLabel, ...draft.tags].join(', ')}`}

@@ -18,8 +18,9 @@ const MAX_DETAIL_FONT_SCALE = 1.65;
 
 function EntryHeading({ entry }: { entry: Entry }): ReactElement {
   const isLargeText = useLargeText();
-  const date = formatLongDate(entry.localDate, useToday());
-  const time = formatTime(entry.localTime, useLocaleSettings().uses24HourClock);
+  const { uses24HourClock, usesDayFirstDates } = useLocaleSettings();
+  const date = formatLongDate(entry.localDate, usesDayFirstDates, useToday());
+  const time = formatTime(entry.localTime, uses24HourClock);
   return (
     <View style={[styles.heading, !isLargeText && styles.headingRow]}>
       <MoodFace mood={entry.mood} size={68} />

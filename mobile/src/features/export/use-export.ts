@@ -30,7 +30,7 @@ export function useExport(): ExportFlow {
   const navigation = useAppNavigation();
   const { clock, fileTransfer } = useDependencies();
   const { translation } = useSettings();
-  const { uses24HourClock } = useLocaleSettings();
+  const { uses24HourClock, usesDayFirstDates } = useLocaleSettings();
   const today = useToday();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
   const [selectedFormat, setSelectedFormat] = useState<ExportFormat>('JSON');
@@ -41,7 +41,12 @@ export function useExport(): ExportFlow {
     if (format === 'JSON') {
       return fileTransfer.shareJson(fileName, buildJournalJson(journal, clock.getCurrentTime()));
     }
-    const html = buildJournalHtml(journal, { today, translation, uses24HourClock });
+    const html = buildJournalHtml(journal, {
+      today,
+      translation,
+      uses24HourClock,
+      usesDayFirstDates,
+    });
     return fileTransfer.sharePdf(fileName, html);
   }
 

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../components/use-app-navigation';
 import { useDrafts, type Draft } from '../../state/use-drafts';
-import { useToday } from '../../state/use-local-time';
+import { useLocaleSettings, useToday } from '../../state/use-local-time';
 import { AppPressable } from '../../ui/app-pressable';
 import { AppText } from '../../ui/app-text';
 import { Card } from '../../ui/card';
@@ -19,10 +19,11 @@ function DraftNotice({ draft }: { draft: Draft }): ReactElement {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const today = useToday();
+  const { usesDayFirstDates } = useLocaleSettings();
   const isLargeText = useLargeText();
   const title = draft.baseEntry ? 'Continue your edit' : 'Continue your check-in';
   const excerpt = createExcerpt(draft.text) || getMoodLabel(draft.mood);
-  const summary = `${formatRelativeDate(draft.localDate, today)} · ${excerpt}`;
+  const summary = `${formatRelativeDate(draft.localDate, usesDayFirstDates, today)} · ${excerpt}`;
   return (
     <AppPressable
       aria-label={`${title}. ${summary}`}

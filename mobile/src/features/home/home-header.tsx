@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SyncChip } from '../../components/sync-chip';
 import { useAppNavigation } from '../../components/use-app-navigation';
-import { useLocalTime, useToday } from '../../state/use-local-time';
+import { useLocaleSettings, useLocalTime, useToday } from '../../state/use-local-time';
 import { AppText } from '../../ui/app-text';
 import { IconButton } from '../../ui/icon-button';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
@@ -21,6 +21,7 @@ function chooseGreeting(localTime: LocalTime): string {
 export function HomeHeader(): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
+  const { usesDayFirstDates } = useLocaleSettings();
   const localTime = useLocalTime();
   const isLargeText = useLargeText();
   // The short form leaves room for the chip.
@@ -30,7 +31,7 @@ export function HomeHeader(): ReactElement {
       <View style={styles.text}>
         <View style={[styles.dateRow, isLargeText && styles.largeDateRow]}>
           <AppText variant="overline" color="textMuted" numberOfLines={1} style={styles.date}>
-            {formatDate(today, today)}
+            {formatDate(today, usesDayFirstDates, today)}
           </AppText>
           <SyncChip />
         </View>

@@ -19,9 +19,12 @@ export interface ImportReport {
   skippedRows: SkippedRow[];
 }
 
-function listInvalidRows({ entries, savedVerses }: ImportRecords): SkippedRow[] {
+function listInvalidRows(
+  { entries, savedVerses }: ImportRecords,
+  usesDayFirstDates: boolean,
+): SkippedRow[] {
   const locations = [
-    ...entries.map(({ localDate }) => formatMediumDate(localDate)),
+    ...entries.map(({ localDate }) => formatMediumDate(localDate, usesDayFirstDates)),
     ...savedVerses.map(({ ref }) => formatRef(ref)),
   ];
   return locations.map((location) => ({ location, cause: INVALID_RECORD_CAUSE }));
@@ -37,10 +40,14 @@ function describeOmittedRows(duplicateCount: number, skippedCount: number): stri
 }
 
 /** invalidRecords are those of the plan's records that failed validation when they were stored. */
-export function createImportReport(plan: ImportPlan, invalidRecords = NO_RECORDS): ImportReport {
+export function createImportReport(
+  plan: ImportPlan,
+  usesDayFirstDates: boolean,
+  invalidRecords = NO_RECORDS,
+): ImportReport {
   const addedEntryCount = plan.entries.length - invalidRecords.entries.length;
   const addedVerseCount = plan.savedVerses.length - invalidRecords.savedVerses.length;
-  const skippedRows = [...plan.skippedRows, ...listInvalidRows(invalidRecords)];
+  const skippedRows = [...plan.skippedRows, ...listInvalidRows(invalidRecords, usesDayFirstDates)];
   const omittedRowsMessage = describeOmittedRows(plan.duplicateCount, skippedRows.length);
 
   if (addedEntryCount + addedVerseCount === 0) {

@@ -13,6 +13,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useAnnouncement } from '../../state/use-announcement';
+import { useLocaleSettings } from '../../state/use-local-time';
 import { InfoRow } from '../../ui/info-row';
 import { ListGroup } from '../../ui/list-group';
 import { SceneCard } from '../../ui/scene-card';
@@ -23,10 +24,10 @@ const FORMAT_DESCRIPTIONS: Record<ImportPlan['format'], string> = {
   journal: 'A backup from this app, with its verses and notes.',
 };
 
-function describeDateRange(dateRange: ImportPlan['dateRange']): string {
+function describeDateRange(dateRange: ImportPlan['dateRange'], usesDayFirstDates: boolean): string {
   if (!dateRange) return 'No new entries';
   const dates = new Set([dateRange.startDate, dateRange.endDate]);
-  return Array.from(dates, (date) => formatMediumDate(date)).join(' to ');
+  return Array.from(dates, (date) => formatMediumDate(date, usesDayFirstDates)).join(' to ');
 }
 
 export function PlanPreview({
@@ -38,8 +39,9 @@ export function PlanPreview({
 }): ReactElement {
   const { entries, savedVerses, unknownMoods, duplicateCount, continuationCount, skippedRows } =
     plan;
+  const { usesDayFirstDates } = useLocaleSettings();
   const title = `${formatJournalSize(entries.length, savedVerses.length)} to add`;
-  const dateRange = describeDateRange(plan.dateRange);
+  const dateRange = describeDateRange(plan.dateRange, usesDayFirstDates);
   useAnnouncement(`${title}. ${dateRange}`);
   return (
     <>

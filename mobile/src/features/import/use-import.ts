@@ -12,6 +12,7 @@ import {
   isJournalComplete,
   readCompleteJournal,
 } from '../../state/journal-transfer';
+import { useLocaleSettings } from '../../state/use-local-time';
 import { waitForPaint } from '../../ui/wait-for-paint';
 import { createImportReport, type ImportReport } from './import-report';
 
@@ -40,13 +41,18 @@ async function createPlan(account: Account, file: ImportFile): Promise<ImportPla
   return planImport(file, { entries, savedVerses: savedVerseRecords });
 }
 
-async function previewFile(account: Account, pickedFile: PickedFile): Promise<ImportState> {
+async function previewFile(
+  account: Account,
+  pickedFile: PickedFile,
+  usesDayFirstDates: boolean,
+): Promise<ImportState> {
   const file =
-    checkImportFileSize(pickedFile.sizeBytes) ?? parseImportFile(await pickedFile.readText());
+    checkImportFileSize(pickedFile.sizeBytes) ??
+    parseImportFile(await pickedFile.readText(), usesDayFirstDates);
   if (file.isRefused) return { status: 'refused', message: file.message };
   const plan = await createPlan(account, file);
   if (plan.entries.length + plan.savedVerses.length === 0) {
-    return { status: 'finished', report: createImportReport(plan) };
+    return { status: 'finished', report: createImportReport(plan, usesDayFirstDates) };
   }
   return { status: 'preview', fileName: pickedFile.name, file, plan };
 }
@@ -54,6 +60,7 @@ async function previewFile(account: Account, pickedFile: PickedFile): Promise<Im
 export function useImport(): ImportFlow {
   const account = useAccount();
   const { fileTransfer, haptics } = useDependencies();
+  const { usesDayFirstDates } = useLocaleSettings();
   const [state, setState] = useState<ImportState>({ status: 'idle' });
 
   async function chooseFile(): Promise<void> {
@@ -63,7 +70,7 @@ export function useImport(): ImportFlow {
       if (!pickedFile) return setState({ status: 'idle' });
       setState({ status: 'reading', fileName: pickedFile.name });
       await waitForPaint();
-      setState(await previewFile(account, pickedFile));
+      setState(await previewFile(account, pickedFile, usesDayFirstDates));
     } catch {
       // While the journal is incomplete, `idle` shows the download instead.
       if (!isJournalComplete(account)) return setState({ status: 'idle' });
@@ -85,7 +92,10 @@ export function useImport(): ImportFlow {
           setState({ status: 'importing', fraction: processedCount / totalCount }),
       );
       haptics.playSuccess();
-      setState({ status: 'finished', report: createImportReport(plan, invalidRecords) });
+      setState({
+        status: 'finished',
+        report: createImportReport(plan, usesDayFirstDates, invalidRecords),
+      });
     } catch {
       setState({ status: 'failed', file, moodsByName });
     }

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDependencies } from '../../state/dependencies-context';
+import { useLocaleSettings } from '../../state/use-local-time';
 import { SCREEN_PADDING, spacing } from '../../ui/tokens';
 import { ChartCard } from './chart-card';
 import { DateAxis } from './date-axis';
@@ -28,6 +29,7 @@ const MIN_TREND_POINT_COUNT = 31;
 export function DailyMoodChart({ insights }: { insights: Insights }): ReactElement | null {
   const { days, startDate, endDate: today } = insights;
   const { haptics } = useDependencies();
+  const { usesDayFirstDates } = useLocaleSettings();
   const width = useWindowDimensions().width - 2 * (SCREEN_PADDING + spacing.lg);
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
   const points = calculatePlotPoints(insights, width);
@@ -63,7 +65,7 @@ export function DailyMoodChart({ insights }: { insights: Insights }): ReactEleme
       finding={describeDailyMoods(insights)}
       accessory={<DayReadout day={selectedPoint} today={today} />}
       accessibilityRole="adjustable"
-      aria-valuetext={`${formatDayHeading(localDate, today)}. ${formatMoodSummary(averageMood)}`}
+      aria-valuetext={`${formatDayHeading(localDate, usesDayFirstDates, today)}. ${formatMoodSummary(averageMood)}`}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => {
         const direction = nativeEvent.actionName === 'increment' ? 1 : -1;

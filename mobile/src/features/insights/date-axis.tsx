@@ -3,16 +3,20 @@ import { addDays } from '@faith-journal/domain/calendar/local-date';
 import type { Insights } from '@faith-journal/domain/insights/calculate-insights';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLocaleSettings } from '../../state/use-local-time';
 import { AxisLabel } from './axis-label';
 import { PLOT_INSET, PLOT_START_X } from './plot-layout';
 
 export function DateAxis({ startDate, days }: Pick<Insights, 'startDate' | 'days'>): ReactElement {
+  const { usesDayFirstDates } = useLocaleSettings();
   const middleDate = addDays(startDate, Math.floor(days / 2));
   // Passing a date as its own today omits the year.
-  const labels = [...[startDate, middleDate].map((date) => formatShortDate(date, date)), 'Today'];
+  const dateLabels = [startDate, middleDate].map((date) =>
+    formatShortDate(date, usesDayFirstDates, date),
+  );
   return (
     <View style={styles.axis}>
-      {labels.map((label) => (
+      {[...dateLabels, 'Today'].map((label) => (
         <AxisLabel key={label}>{label}</AxisLabel>
       ))}
     </View>

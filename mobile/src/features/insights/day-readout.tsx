@@ -5,6 +5,7 @@ import { formatAverageMood } from '@faith-journal/domain/insights/chart-findings
 import type { DailyMood } from '@faith-journal/domain/insights/daily-moods';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLocaleSettings } from '../../state/use-local-time';
 import { AppText } from '../../ui/app-text';
 import { MoodFace } from '../../ui/mood-face';
 import { spacing } from '../../ui/tokens';
@@ -19,6 +20,7 @@ export function formatMoodSummary(averageMood: number): string {
 
 /** The chart's selected day. Screen readers get it from the chart's value instead. */
 export function DayReadout({ day, today }: { day: DailyMood; today: LocalDate }): ReactElement {
+  const { usesDayFirstDates } = useLocaleSettings();
   const isLargeText = useLargeText();
   return (
     <View aria-hidden style={isLargeText ? styles.fullWidth : styles.row}>
@@ -27,7 +29,7 @@ export function DayReadout({ day, today }: { day: DailyMood; today: LocalDate })
           {formatMoodSummary(day.averageMood)}
         </AppText>
         <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {formatRelativeDate(day.localDate, today)}
+          {formatRelativeDate(day.localDate, usesDayFirstDates, today)}
         </AppText>
       </View>
       {!isLargeText && <MoodFace mood={day.averageMood} size={34} />}

@@ -8,7 +8,7 @@ import { ScriptureText } from '../../components/scripture-text';
 import { TranslationLabel } from '../../components/translation-label';
 import { useAppNavigation } from '../../components/use-app-navigation';
 import { useAllEntries } from '../../state/use-all-entries';
-import { useLocalDate, useToday } from '../../state/use-local-time';
+import { useLocalDate, useLocaleSettings, useToday } from '../../state/use-local-time';
 import { useSavedVerses } from '../../state/use-saved-verses';
 import { useVerseText } from '../../state/use-verse-text';
 import { AppPressable } from '../../ui/app-pressable';
@@ -20,6 +20,7 @@ function HardDayCard({ savedVerse }: { savedVerse: SavedVerse }): ReactElement {
   const { ref: verseRef, savedAt } = savedVerse;
   const navigation = useAppNavigation();
   const today = useToday();
+  const { usesDayFirstDates } = useLocaleSettings();
   const verseText = useVerseText(verseRef);
   const savedDate = useLocalDate(savedAt);
   const reference = formatRef(verseRef);
@@ -41,7 +42,7 @@ function HardDayCard({ savedVerse }: { savedVerse: SavedVerse }): ReactElement {
         </AppText>
         <TranslationLabel verseText={verseText} />
         <AppText variant="caption" color="accent" style={styles.savedDate}>
-          You saved this on {formatMediumDate(savedDate, today)}
+          You saved this on {formatMediumDate(savedDate, usesDayFirstDates, today)}
         </AppText>
       </View>
     </Card>

@@ -2,7 +2,7 @@ import { formatDayHeading } from '@faith-journal/domain/calendar/format-date';
 import type { LocalDate } from '@faith-journal/domain/calendar/local-date';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../state/use-local-time';
+import { useLocaleSettings, useToday } from '../../state/use-local-time';
 import { AppText } from '../../ui/app-text';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 
@@ -14,10 +14,11 @@ interface DayHeadingProps {
 
 export function DayHeading({ localDate, children }: DayHeadingProps): ReactElement {
   const today = useToday();
+  const { usesDayFirstDates } = useLocaleSettings();
   return (
     <View style={styles.row}>
       <AppText role="heading" variant="overline" color="textMuted" style={styles.heading}>
-        {formatDayHeading(localDate, today)}
+        {formatDayHeading(localDate, usesDayFirstDates, today)}
       </AppText>
       {children}
     </View>

@@ -32,13 +32,14 @@ export const EntryCard = memo(function EntryCard({
 }: EntryCardProps): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
-  const time = formatTime(entry.localTime, useLocaleSettings().uses24HourClock);
+  const { uses24HourClock, usesDayFirstDates } = useLocaleSettings();
+  const time = formatTime(entry.localTime, uses24HourClock);
   const statusMarks = listStatusMarks(useEntryStatus(entry));
   const moodLabel = getMoodLabel(entry.mood);
   const excerpt = createSearchExcerpt(entry.text, query);
   const [recommendation] = entry.recommendations;
   const labelParts = [
-    `${moodLabel}, ${formatDayHeading(entry.localDate, today)}, ${time}`,
+    `${moodLabel}, ${formatDayHeading(entry.localDate, usesDayFirstDates, today)}, ${time}`,
     ...statusMarks.map((mark) => mark.label),
     entry.tags.map(getTagLabel).join(', '),
     excerpt,

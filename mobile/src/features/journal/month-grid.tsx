@@ -43,7 +43,7 @@ export function MonthGrid({
   onPressDate,
 }: MonthGridProps): ReactElement {
   const today = useToday();
-  const { firstWeekday } = useLocaleSettings();
+  const { firstWeekday, usesDayFirstDates } = useLocaleSettings();
   const dailyMoods = calculateDailyMoods(entries);
 
   function renderDay(localDate: LocalDate): ReactElement {
@@ -52,7 +52,7 @@ export function MonthGrid({
     return (
       <CalendarCell
         label={String(getDayOfMonth(localDate))}
-        accessibilityLabel={`${formatLongDate(localDate, today)}. ${describeDay(day, isFuture)}`}
+        accessibilityLabel={`${formatLongDate(localDate, usesDayFirstDates, today)}. ${describeDay(day, isFuture)}`}
         averageMood={day?.averageMood ?? null}
         isToday={localDate === today}
         isSelected={localDate === selectedDate}
