@@ -55,20 +55,48 @@ describe('list', () => {
   });
 
   // Jest has no layout for a swipe to measure, so the browser test performs the gesture itself.
-  it.each([
+  const unsaveActions = [
     ['a swipe', () => fireCardEvent('swipeableOpen')],
     ['its bookmark', () => pressControl('Save 1 Peter 5:7')],
     [
       'the accessibility action',
       () => fireCardEvent('accessibilityAction', { nativeEvent: { actionName: 'unsave' } }),
     ],
-  ])('acceptance check 5: removes a verse by %s', async (_, removeVerse) => {
+  ];
+
+  it.each(unsaveActions)('acceptance check 5: removes a verse by %s', async (_, removeVerse) => {
     const app = await openBibleStudy({ '1PE 5:7': null, 'PSA 23:1': null });
 
     await removeVerse();
 
     expect(listReferences()).toEqual(['Psalm 23:1']);
     expect(app.server.listSavedVerses()).toHaveLength(1);
+  });
+
+  it('asks for no confirmation to remove a verse without a note', async () => {
+    const app = await openBibleStudy({ '1PE 5:7': null });
+
+    await fireCardEvent('swipeableOpen');
+
+    expect(app.dialogs.requestConfirmation).not.toHaveBeenCalled();
+  });
+
+  it.each(unsaveActions)('keeps a note when removal by %s is cancelled', async (_, removeVerse) => {
+    const app = await openBibleStudy({ '1PE 5:7': NOTE });
+    app.dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await removeVerse();
+
+    expect(app.server.listSavedVerses()).toMatchObject([{ note: NOTE }]);
+  });
+
+  it('removes a verse with a note after confirmation', async () => {
+    const app = await openBibleStudy({ '1PE 5:7': NOTE });
+    app.dialogs.requestConfirmation.mockResolvedValue(true);
+
+    await pressControl('Save 1 Peter 5:7');
+
+    expect(app.server.listSavedVerses()).toEqual([]);
   });
 
   it('restores the note on Undo', async () => {
