@@ -65,3 +65,8 @@ export function hasUnsyncedData(account: Account): boolean {
   const tables = [entries.queue, entries.importQueue, savedVerseQueue, drafts, unreadableValues];
   return tables.some((table) => table.countRecords() > 0) || hasNoteDraft(account);
 }
+
+/** Ignores the confirmed aiConsent, which is stale after a lost response or another phone's grant. */
+export function hasUnsyncedAiWithdrawal({ storage }: Account): boolean {
+  return storage.settingQueue.getRecord('aiConsent')?.aiConsent === 'declined';
+}

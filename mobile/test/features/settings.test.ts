@@ -120,6 +120,42 @@ describe('sign-out', () => {
 
     expectConfirmation(app, 'Erase and sign out');
   });
+
+  it('warns while turning AI off has not synced', async () => {
+    const app = await renderApp({ user: { aiConsent: 'granted' } });
+    app.network.setOffline(true);
+    await pressControl('Settings');
+    await setSwitch(/AI/, false);
+
+    await pressControl('Sign out');
+
+    expectConfirmation(app, 'Sign out anyway');
+  });
+
+  it('asks for a plain confirmation once turning AI off has synced', async () => {
+    const app = await renderApp({ user: { aiConsent: 'granted' } });
+    await pressControl('Settings');
+    await setSwitch(/AI/, false);
+
+    await pressControl('Sign out');
+
+    expectConfirmation(app, 'Sign out');
+  });
+
+  it('adds the unsynced AI setting to the warning about unsynced writing', async () => {
+    const app = await renderApp({ user: { aiConsent: 'granted' } });
+    app.network.setOffline(true);
+    await saveCheckIn('Only on this phone');
+    await pressControl('Done');
+    await pressControl('Settings');
+    await setSwitch(/AI/, false);
+
+    await pressControl('Sign out');
+
+    expect(app.dialogs.requestConfirmation).toHaveBeenLastCalledWith(
+      expect.objectContaining({ message: expect.stringMatching(/erases them.*Turning off AI/) }),
+    );
+  });
 });
 
 describe('account deletion', () => {
