@@ -49,7 +49,9 @@ export function AiConsentSheet({
 }: AiConsentSheetProps): ReactElement {
   const isLargeText = useLargeText();
   useAnnouncement(TITLE);
-  const sentEntries = includesSavedEntry ? 'this check-in and future ones' : 'future check-ins';
+  const sentEntries = includesSavedEntry
+    ? 'this check-in and any made with AI on'
+    : 'check-ins made with AI on';
   const buttonStyle = [styles.button, !isLargeText && styles.rowItem];
   return (
     <BottomSheet label={TITLE}>
@@ -63,12 +65,12 @@ export function AiConsentSheet({
       <Disclosure
         icon={Send}
         title="Sent to Anthropic"
-        description={`The mood, feelings and full text of ${sentEntries}, and the verses you receive or open.`}
+        description={`The mood, feelings and full text of ${sentEntries}. Also the verses you receive\u00a0or\u00a0open.`}
       />
       <Disclosure
         icon={Lock}
         title="Never sent"
-        description="Your account details, entry dates, verse notes, or earlier and imported entries."
+        description="Your account details, entry dates, verse notes, or any other entries."
       />
       <Disclosure
         icon={BookOpen}

@@ -45,7 +45,7 @@ export const PRIVACY_SECTIONS: readonly { title: string; rows: InfoRowProps[] }[
         icon: Sparkles,
         label: 'Anthropic, only with AI on',
         description:
-          'The mood, feelings and full text of your check-ins from the moment you say yes, including any names you write. Also the verses you recently received or opened.',
+          'The mood, feelings and full text of check-ins you chose to write with AI, including any names you write. Also the verses you recently received or opened.',
       },
       {
         icon: KeyRound,
