@@ -10,6 +10,7 @@ import { TagsStep } from './tags-step';
 import { TextStep } from './text-step';
 import { useDictation } from './use-dictation';
 import { useExitActions } from './use-exit-actions';
+import { useMatcherWarmUp } from './use-matcher-warm-up';
 
 export function CheckInScreen({ navigation, route }: StackScreenProps<'CheckIn'>): ReactElement {
   const editor = useDraftEditor(route.params);
@@ -18,6 +19,7 @@ export function CheckInScreen({ navigation, route }: StackScreenProps<'CheckIn'>
   // It outlives the text step, because a final transcript can arrive after the step changes.
   const dictation = useDictation(draft.text, (text) => updateDraft({ text }));
   const { saveError, saveEntry, closeEditor, confirmDiscard } = useExitActions(editor, dictation);
+  useMatcherWarmUp(editor);
 
   function openStep(nextStep: Step): void {
     void dictation.stopDictation();
