@@ -3,13 +3,17 @@ import { useWindowDimensions } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { sceneColors } from './tokens';
 import { useHillsHeight } from './use-hills-height';
+import { useSmallWindow } from './use-small-window';
 
 const SIZE_TO_WINDOW_HEIGHT_RATIO = 0.36;
+/** Keeps the halo below the heading, whose contrast it would lower. */
+const SMALL_WINDOW_SIZE_RATIO = 0.28;
 const ELEVATION_TO_HILLS_HEIGHT_RATIO = 0.875;
 
 /** A sun half behind the hills, for LandscapeScreen's horizonContent. */
 export function RisingSun(): ReactElement {
-  const size = useWindowDimensions().height * SIZE_TO_WINDOW_HEIGHT_RATIO;
+  const sizeRatio = useSmallWindow() ? SMALL_WINDOW_SIZE_RATIO : SIZE_TO_WINDOW_HEIGHT_RATIO;
+  const size = useWindowDimensions().height * sizeRatio;
   const centerElevation = useHillsHeight() * ELEVATION_TO_HILLS_HEIGHT_RATIO;
   return (
     <Svg

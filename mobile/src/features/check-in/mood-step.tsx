@@ -10,6 +10,7 @@ import { useToday } from '../../state/use-local-time';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
+import { MAX_DARK_SKY_MOOD } from '../../ui/mood-palette';
 import { StepIndicator } from '../../ui/step-indicator';
 import { sceneColors, SCREEN_PADDING, spacing } from '../../ui/tokens';
 import { TopBar } from '../../ui/top-bar';
@@ -17,8 +18,6 @@ import { EntryDatePicker } from './entry-date-picker';
 import { MoodLandscape } from './mood-landscape';
 import { MoodSlider } from './mood-slider';
 import { STEPS } from './steps';
-
-const MAX_DARK_SKY_MOOD = 5;
 
 interface MoodStepProps {
   draft: Draft;
