@@ -1,4 +1,5 @@
 import { formatRef } from '@faith-journal/domain/bible/verse-ref';
+import { curlQuotes } from '@faith-journal/domain/text/curl-quotes';
 import { fillCheckIn, getMoodPosition, pressButton, saveCheckIn } from '../harness/check-in-steps';
 import { expect, test } from '../harness/fixtures';
 
@@ -23,7 +24,7 @@ test('acceptance check 2: shows three references with reasons after the first sa
   ]);
   for (const { ref, reason } of entries.flatMap((entry) => entry.recommendations)) {
     await expect(page.getByRole('heading', { name: formatRef(ref), exact: true })).toBeVisible();
-    await expect(page.getByText(reason)).toBeVisible();
+    await expect(page.getByText(curlQuotes(reason))).toBeVisible();
   }
 });
 

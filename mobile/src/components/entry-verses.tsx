@@ -1,5 +1,6 @@
 import { formatRefKey } from '@faith-journal/domain/bible/verse-ref';
 import type { Entry } from '@faith-journal/domain/entries/entry';
+import { curlQuotes } from '@faith-journal/domain/text/curl-quotes';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
@@ -65,7 +66,7 @@ export function EntryVerses({ entry }: { entry: Entry }): ReactElement {
         <EntranceView key={formatRefKey(ref)} index={index}>
           <VerseCard verseRef={ref}>
             <AppText variant="caption" color="accent">
-              {reason}
+              {curlQuotes(reason)}
             </AppText>
           </VerseCard>
         </EntranceView>

@@ -230,3 +230,12 @@ it('finds verses on request for an entry that has none', async () => {
 
   expect(listSaveToggles()).toHaveLength(3);
 });
+
+it('shows a reason with a curly apostrophe', async () => {
+  const recommendations = [{ ...MODEL_RECOMMENDATIONS[0], reason: "God's peace is near." }];
+  await renderApp({ entries: [buildEntry({ text: TEXT, recommendations })] });
+
+  await pressControl(new RegExp(TEXT));
+
+  expect(screen.getByText('God’s peace is near.')).toBeOnTheScreen();
+});
