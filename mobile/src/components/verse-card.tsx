@@ -39,12 +39,14 @@ export function VerseCard({
           <AppText role="heading" variant="label" color="primary" style={styles.reference}>
             {reference}
           </AppText>
-          <TranslationLabel verseText={verseText} />
-          {caption !== undefined && (
-            <AppText variant="caption" color="textMuted" style={styles.caption}>
-              {caption}
-            </AppText>
-          )}
+          <View style={styles.details}>
+            <TranslationLabel verseText={verseText} />
+            {caption !== undefined && (
+              <AppText variant="caption" color="textMuted">
+                {caption}
+              </AppText>
+            )}
+          </View>
         </View>
         <SaveVerseButton verseRef={verseRef} />
       </View>
@@ -78,6 +80,15 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   reference: { flexShrink: 1 },
-  caption: { marginLeft: 'auto' },
+  // The translation and the caption move below a long reference together.
+  details: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   footer: { marginTop: spacing.sm },
 });

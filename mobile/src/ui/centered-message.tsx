@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, MAX_FONT_SCALES } from './app-text';
 import { EntranceView } from './entrance-view';
 import { spacing } from './tokens';
+import { useSmallWindow } from './use-small-window';
 
 interface CenteredMessageProps {
   /** An IconBadge for a failed, offline or finished state. */
@@ -19,8 +20,9 @@ export function CenteredMessage({
   message,
   children,
 }: CenteredMessageProps): ReactElement {
+  const paddingVertical = useSmallWindow() ? spacing.xs : spacing.xxl;
   return (
-    <EntranceView style={styles.container}>
+    <EntranceView style={[styles.container, { paddingVertical }]}>
       {illustration}
       <AppText role="heading" variant="title" isCentered style={styles.title}>
         {title}
@@ -46,7 +48,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.xxl,
   },
   title: { alignSelf: 'stretch' },
   message: { width: '100%', maxWidth: 320, marginTop: -spacing.xs, marginBottom: spacing.sm },
