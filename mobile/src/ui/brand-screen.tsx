@@ -24,7 +24,7 @@ export function BrandScreen({ children }: { children: ReactNode }): ReactElement
     </View>
   );
   return (
-    <LandscapeScreen mood={DAWN_MOOD} skyContent={appName} horizonContent={<RisingSun />}>
+    <LandscapeScreen mood={DAWN_MOOD} hasStars skyContent={appName} horizonContent={<RisingSun />}>
       {children}
     </LandscapeScreen>
   );

@@ -13,6 +13,8 @@ import { useHillsHeight } from './use-hills-height';
 interface LandscapeScreenProps {
   /** Selects the colours. White text is readable on the skies of moods 1 to 5. */
   mood: number;
+  /** Faint stars across the sky. Behind running text they would read as punctuation. */
+  hasStars?: boolean;
   skyContent: ReactNode;
   /** Drawn at the bottom centre of the sky, behind the hills. */
   horizonContent?: ReactNode;
@@ -26,6 +28,7 @@ interface LandscapeScreenProps {
 /** A full-screen sky above hills. The sky takes the spare height; all but footer scrolls. */
 export function LandscapeScreen({
   mood,
+  hasStars = false,
   skyContent,
   horizonContent,
   footer,
@@ -43,7 +46,7 @@ export function LandscapeScreen({
         <StatusBar style="light" />
         <View style={[styles.sky, { paddingTop: insets.top, paddingBottom: hillsHeight }]}>
           <Sky palette={palette} />
-          <Stars opacity={horizonContent ? 0.4 : 1} />
+          {hasStars && <Stars opacity={0.4} />}
           <View style={styles.horizon}>{horizonContent}</View>
           <View style={styles.horizon}>
             <Hills palette={palette} height={hillsHeight} />

@@ -15,6 +15,7 @@ import { sceneColors } from '../../ui/tokens';
 import { TopBar } from '../../ui/top-bar';
 import { BreathingGuide } from './breathing-guide';
 import { PrayerControls } from './prayer-controls';
+import { PrayerHeader } from './prayer-header';
 import { PrayerStep } from './prayer-step';
 import { usePrayerSteps } from './use-prayer-steps';
 
@@ -42,27 +43,29 @@ export function GuidedPrayerScreen({
 
   const skyContent = (
     <>
-      <TopBar
-        reservedControlCount={1}
-        leading={<IconButton icon={X} label="Close" variant="sceneOnSky" onPress={closeScreen} />}
-        trailing={
-          !isFirstStep && (
-            <IconButton
-              icon={Undo2}
-              label="Previous step"
-              variant="sceneOnSky"
-              onPress={() => showStep(stepIndex - 1)}
-            />
-          )
-        }
-      >
-        <StepIndicator
-          stepIndex={stepIndex}
-          stepCount={stepTexts.length}
-          color={sceneColors.text}
-        />
-      </TopBar>
-      <PrayerStep title={`Guided prayer · ${formatRef(verseRef)}`} text={stepText}>
+      <PrayerHeader>
+        <TopBar
+          reservedControlCount={1}
+          leading={<IconButton icon={X} label="Close" variant="sceneOnSky" onPress={closeScreen} />}
+          trailing={
+            !isFirstStep && (
+              <IconButton
+                icon={Undo2}
+                label="Previous step"
+                variant="sceneOnSky"
+                onPress={() => showStep(stepIndex - 1)}
+              />
+            )
+          }
+        >
+          <StepIndicator
+            stepIndex={stepIndex}
+            stepCount={stepTexts.length}
+            color={sceneColors.text}
+          />
+        </TopBar>
+      </PrayerHeader>
+      <PrayerStep title={`Guided prayer\n${formatRef(verseRef)}`} text={stepText}>
         {isFirstStep ? (
           <TranslationLabel verseText={verseText} isOnScene />
         ) : (

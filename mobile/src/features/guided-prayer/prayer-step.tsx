@@ -41,13 +41,7 @@ export function PrayerStep({ title, text, children }: PrayerStepProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  step: {
-    flexGrow: 0.8,
-    justifyContent: 'center',
-    gap: spacing.md,
-    paddingHorizontal: 24,
-    paddingVertical: spacing.sm,
-  },
+  step: { gap: spacing.md, paddingHorizontal: 24, paddingVertical: spacing.sm },
   content: { alignItems: 'center', gap: spacing.sm },
   text: { alignSelf: 'stretch' },
   enlargedText: { fontSize: 27, lineHeight: 38 },
