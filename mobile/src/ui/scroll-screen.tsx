@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Screen } from './screen';
+import { ScrollEdge } from './scroll-edge';
 import { useTheme } from './theme';
 import { SCREEN_PADDING, spacing } from './tokens';
 import { useBottomPadding } from './use-bottom-padding';
@@ -24,9 +25,8 @@ export function ScrollScreen({
   scrollViewRef,
   children,
 }: ScrollScreenProps): ReactElement {
-  const { background, outline } = useTheme().colors;
+  const { background } = useTheme().colors;
   const paddingBottom = useBottomPadding();
-  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <Screen>
       <KeyboardAvoidingView
@@ -35,17 +35,19 @@ export function ScrollScreen({
         style={styles.container}
       >
         {header}
-        <View style={[styles.topEdge, isScrolled && { backgroundColor: outline }]} />
-        <ScrollView
-          ref={scrollViewRef}
-          keyboardDismissMode="interactive"
-          keyboardShouldPersistTaps="handled"
-          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.xs)}
-          scrollEventThrottle={16}
-          contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
-        >
-          {children}
-        </ScrollView>
+        <ScrollEdge>
+          {(scrollProps) => (
+            <ScrollView
+              {...scrollProps}
+              ref={scrollViewRef}
+              keyboardDismissMode="interactive"
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </ScrollEdge>
         {footer && (
           <View style={[styles.footer, { paddingBottom }]}>
             <LinearGradient colors={[`${background}00`, background]} style={styles.fade} />
@@ -59,8 +61,6 @@ export function ScrollScreen({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  // Marks the line at which scrolled content is clipped.
-  topEdge: { height: StyleSheet.hairlineWidth, marginTop: spacing.xs, opacity: 0.4 },
   content: {
     flexGrow: 1,
     gap: spacing.md,

@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { SyncChip } from '../../components/sync-chip';
 import { AppText } from '../../ui/app-text';
 import { EntranceView } from '../../ui/entrance-view';
+import { ScrollEdge } from '../../ui/scroll-edge';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, spacing } from '../../ui/tokens';
 import { useLargeText } from '../../ui/use-large-text';
@@ -57,27 +58,27 @@ export function SavedVerseList({ savedVerses }: { savedVerses: SavedVerse[] }): 
           onChange={setOrder}
         />
       </View>
-      <FlashList
-        // Recycled rows keep their view order, which screen readers follow, so a new order remounts.
-        key={order}
-        ref={listRef}
-        data={sortedVerses}
-        keyExtractor={(savedVerse) => formatRefKey(savedVerse.ref)}
-        renderItem={renderSavedVerse}
-        ListHeaderComponent={header}
-        // The default would insert a new or restored first row above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
+      {/* Recycled rows keep their view order, which screen readers follow, so a new order remounts. */}
+      <ScrollEdge key={order}>
+        {(scrollProps) => (
+          <FlashList
+            {...scrollProps}
+            ref={listRef}
+            data={sortedVerses}
+            keyExtractor={(savedVerse) => formatRefKey(savedVerse.ref)}
+            renderItem={renderSavedVerse}
+            ListHeaderComponent={header}
+            // The default would insert a new or restored first row above the viewport.
+            maintainVisibleContentPosition={{ disabled: true }}
+          />
+        )}
+      </ScrollEdge>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  orderControl: {
-    paddingHorizontal: SCREEN_PADDING,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
+  orderControl: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.sm },
   drafts: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.sm },
   summary: {
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import { Card } from '../../ui/card';
 import { useReduceMotion } from '../../ui/reduce-motion';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
+import { ScrollEdge } from '../../ui/scroll-edge';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { createStylesHook } from '../../ui/theme';
 import { SCREEN_PADDING, spacing } from '../../ui/tokens';
@@ -54,31 +55,35 @@ export function BookPickerScreen({
           onChange={setTestament}
         />
       </View>
-      <ScrollView
-        key={testament}
-        ref={scrollViewRef}
-        contentContainerStyle={[styles.section, { paddingBottom }]}
-      >
-        <Card style={styles.card}>
-          {BOOKS.filter((book) => book.testament === testament).map((book, index) => {
-            const isExpanded = book === expandedBook;
-            return (
-              <View
-                key={book.name}
-                onLayout={(event) => isExpanded && scrollToExpandedBook(event)}
-                style={index > 0 && styles.divider}
-              >
-                <BookRow
-                  book={book}
-                  isExpanded={isExpanded}
-                  onPress={() => setExpandedBook(isExpanded ? null : book)}
-                />
-                {isExpanded && <ChapterGrid book={book} currentChapter={currentChapter} />}
-              </View>
-            );
-          })}
-        </Card>
-      </ScrollView>
+      <ScrollEdge key={testament}>
+        {(scrollProps) => (
+          <ScrollView
+            {...scrollProps}
+            ref={scrollViewRef}
+            contentContainerStyle={[styles.section, { paddingBottom }]}
+          >
+            <Card style={styles.card}>
+              {BOOKS.filter((book) => book.testament === testament).map((book, index) => {
+                const isExpanded = book === expandedBook;
+                return (
+                  <View
+                    key={book.name}
+                    onLayout={(event) => isExpanded && scrollToExpandedBook(event)}
+                    style={index > 0 && styles.divider}
+                  >
+                    <BookRow
+                      book={book}
+                      isExpanded={isExpanded}
+                      onPress={() => setExpandedBook(isExpanded ? null : book)}
+                    />
+                    {isExpanded && <ChapterGrid book={book} currentChapter={currentChapter} />}
+                  </View>
+                );
+              })}
+            </Card>
+          </ScrollView>
+        )}
+      </ScrollEdge>
     </Screen>
   );
 }

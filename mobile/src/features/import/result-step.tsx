@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
+import { ScrollEdge } from '../../ui/scroll-edge';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { SCREEN_PADDING, spacing } from '../../ui/tokens';
 import { useBottomPadding } from '../../ui/use-bottom-padding';
@@ -56,19 +57,24 @@ export function ResultStep({ report, onChooseFile }: ResultStepProps): ReactElem
   return (
     <Screen>
       <ImportHeader />
-      <FlashList
-        data={skippedRows}
-        renderItem={({ item: { location, cause } }) => (
-          <Card accessible style={styles.row}>
-            <AppText variant="smallLabel">{location}</AppText>
-            <AppText variant="caption" color="textMuted">
-              {cause}
-            </AppText>
-          </Card>
+      <ScrollEdge>
+        {(scrollProps) => (
+          <FlashList
+            {...scrollProps}
+            data={skippedRows}
+            renderItem={({ item: { location, cause } }) => (
+              <Card accessible style={styles.row}>
+                <AppText variant="smallLabel">{location}</AppText>
+                <AppText variant="caption" color="textMuted">
+                  {cause}
+                </AppText>
+              </Card>
+            )}
+            ListHeaderComponent={listHeader}
+            contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
+          />
         )}
-        ListHeaderComponent={listHeader}
-        contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
-      />
+      </ScrollEdge>
     </Screen>
   );
 }

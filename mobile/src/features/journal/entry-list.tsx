@@ -4,6 +4,7 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../components/use-app-navigation';
 import { getEntryDate, useEntryIndex } from '../../state/use-entries';
+import { ScrollEdge } from '../../ui/scroll-edge';
 import { SCREEN_PADDING, spacing } from '../../ui/tokens';
 import { EntryListItem } from './entry-list-item';
 
@@ -34,29 +35,34 @@ export function EntryList({ entryKeys, query, header, placeholder }: EntryListPr
   }, [navigation, newestEntryKey]);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={entryKeys}
-      keyExtractor={(entryKey) => entryKey}
-      renderItem={({ item: entryKey, index }) => (
-        <EntryListItem
-          entryKey={entryKey}
-          index={index}
-          query={query}
-          hasDayHeading={getEntryDate(entryKey) !== getEntryDate(entryKeys[index - 1] ?? '')}
-          shouldAnimateEntrance={shouldAnimateEntrance}
+    <ScrollEdge>
+      {(scrollProps) => (
+        <FlashList
+          {...scrollProps}
+          ref={listRef}
+          data={entryKeys}
+          keyExtractor={(entryKey) => entryKey}
+          renderItem={({ item: entryKey, index }) => (
+            <EntryListItem
+              entryKey={entryKey}
+              index={index}
+              query={query}
+              hasDayHeading={getEntryDate(entryKey) !== getEntryDate(entryKeys[index - 1] ?? '')}
+              shouldAnimateEntrance={shouldAnimateEntrance}
+            />
+          )}
+          ListHeaderComponent={header}
+          ListEmptyComponent={placeholder}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          onLoad={() => {
+            hasLoadedRef.current = true;
+          }}
+          contentContainerStyle={styles.content}
         />
       )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={placeholder}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      onLoad={() => {
-        hasLoadedRef.current = true;
-      }}
-      contentContainerStyle={styles.content}
-    />
+    </ScrollEdge>
   );
 }
 
