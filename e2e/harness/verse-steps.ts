@@ -2,6 +2,7 @@ import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
 import { buildSavedVerse } from '@faith-journal/domain/test/build-saved-verse';
 import type { SavedVerse } from '@faith-journal/domain/verses/saved-verse';
 import type { Locator, Page } from '@playwright/test';
+import { openTab } from './open-tab';
 import { getLocalDate } from './time-zone';
 
 /** Dates the verses one day apart, so Bible Study lists them in the given order. */
@@ -15,16 +16,12 @@ export function buildSavedVerses(notesByRefKey: Record<string, string | null>): 
   );
 }
 
-export async function pressTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name, exact: true }).click();
-}
-
 export function getVerseCard(page: Page, reference: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${reference}\\. `) });
 }
 
 export async function openSavedVerse(page: Page, reference: string): Promise<void> {
-  await pressTab(page, 'Bible Study');
+  await openTab(page, 'Bible Study');
   await getVerseCard(page, reference).click();
 }
 

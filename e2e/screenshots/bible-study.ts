@@ -1,7 +1,8 @@
 import { joinNotes } from '@faith-journal/domain/sync/joined-note';
 import { pressButton } from '../harness/check-in-steps';
+import { openTab } from '../harness/open-tab';
 import { test } from '../harness/screenshot-fixtures';
-import { buildSavedVerses, dragCardLeft, getVerseCard, pressTab } from '../harness/verse-steps';
+import { buildSavedVerses, dragCardLeft, getVerseCard } from '../harness/verse-steps';
 
 const NOTE = 'Read this in the waiting room. All of it, not only the big things. ';
 const REJECTION = {
@@ -13,7 +14,7 @@ const REJECTION = {
 test('empty', async ({ page, openApp, device, captureScreen }) => {
   const restoreRequests = await device.pauseRequests('sync.pullChanges');
   await openApp();
-  await pressTab(page, 'Bible Study');
+  await openTab(page, 'Bible Study');
   await captureScreen('first-download');
 
   await restoreRequests();
@@ -25,13 +26,17 @@ test('list', async ({ page, openApp, captureScreen }) => {
   await openApp({
     savedVerses: buildSavedVerses({
       '1PE 5:7': NOTE,
+      '1TH 5:16-18': null,
       'ISA 26:3': null,
       'PSA 34:18': null,
-      '1TH 5:16-18': null,
     }),
   });
-  await pressTab(page, 'Bible Study');
+  await openTab(page, 'Bible Study');
   await captureScreen('list', { scrollTarget: getVerseCard(page, '1 Peter 5:7') });
+
+  await captureScreen('long-reference', {
+    scrollTarget: page.getByRole('heading', { name: '1 Thessalonians' }),
+  });
 
   const releaseCard = await dragCardLeft(getVerseCard(page, 'Isaiah 26:3'), 130);
   await captureScreen('swipe');
@@ -54,7 +59,7 @@ test('list', async ({ page, openApp, captureScreen }) => {
 test('joined note', async ({ page, openApp, device, captureScreen }) => {
   const note = joinNotes(NOTE.repeat(8), 'Mom had this on her fridge. '.repeat(20));
   await openApp({ savedVerses: buildSavedVerses({ '1TH 5:16-17': note, 'PSA 34:18': null }) });
-  await pressTab(page, 'Bible Study');
+  await openTab(page, 'Bible Study');
   await page.getByRole('button', { name: 'Edit your note' }).click();
   await captureScreen('joined-note');
 
@@ -65,7 +70,11 @@ test('joined note', async ({ page, openApp, device, captureScreen }) => {
   await captureScreen('note-draft');
 
   await page.getByRole('button', { name: 'Save 1 Thessalonians' }).click();
+  await captureScreen('unsave-confirmation');
+
+  await pressButton(page, 'Remove');
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
   await device.restartApp();
-  await pressTab(page, 'Bible Study');
+  await openTab(page, 'Bible Study');
   await captureScreen('orphaned-draft');
 });

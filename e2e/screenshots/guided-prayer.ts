@@ -1,6 +1,7 @@
 import { pressButton } from '../harness/check-in-steps';
+import { openTab } from '../harness/open-tab';
 import { test } from '../harness/screenshot-fixtures';
-import { buildSavedVerses, openSavedVerse, pressTab } from '../harness/verse-steps';
+import { buildSavedVerses, openSavedVerse } from '../harness/verse-steps';
 
 test('steps', async ({ page, openApp, captureScreen }) => {
   await openApp({
@@ -8,7 +9,7 @@ test('steps', async ({ page, openApp, captureScreen }) => {
     savedVerses: buildSavedVerses({ 'PHP 4:6-7': null }),
   });
   await openSavedVerse(page, 'Philippians 4:6-7');
-  await pressTab(page, 'Prayer');
+  await openTab(page, 'Prayer');
   await pressButton(page, 'Pray step by step');
   await captureScreen('passage');
 

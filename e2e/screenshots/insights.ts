@@ -1,14 +1,14 @@
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
-import type { Page } from '@playwright/test';
 import { openTab } from '../harness/open-tab';
 import { test } from '../harness/screenshot-fixtures';
 import { getLocalDate } from '../harness/time-zone';
 
-async function openInsights(page: Page): Promise<void> {
+test('no entries', async ({ page, openApp, captureScreen }) => {
+  await openApp();
   await openTab(page, 'Insights');
-  // A trial click waits until the tab transition stops moving the heading.
-  await page.getByRole('heading', { name: 'Insights' }).click({ trial: true });
-}
+  await page.getByText('Check in a few more days').waitFor();
+  await captureScreen('empty');
+});
 
 test('few entries', async ({ page, openApp, device, captureScreen }) => {
   const restorePull = await device.pauseRequests('sync.pullChanges');
@@ -17,7 +17,7 @@ test('few entries', async ({ page, openApp, device, captureScreen }) => {
     buildEntry({ localDate: getLocalDate(-ageDays), mood: ageDays, tags: [] }),
   );
   await openApp({ entries });
-  await openInsights(page);
+  await openTab(page, 'Insights');
   await captureScreen('loading');
 
   await restorePull();
@@ -31,7 +31,7 @@ test('few entries', async ({ page, openApp, device, captureScreen }) => {
 test('sample journal', async ({ page, openApp, captureScreen }) => {
   await openApp({ hasSampleJournal: true });
   await page.getByRole('progressbar', { name: 'Journal download' }).waitFor({ state: 'detached' });
-  await openInsights(page);
+  await openTab(page, 'Insights');
   await captureScreen('30-days');
   await captureScreen('feelings', { scrollTarget: page.getByLabel(/most often|equally often/) });
   await captureScreen('weekdays', { scrollTarget: page.getByText('Wed', { exact: true }) });

@@ -56,3 +56,12 @@ test('account', async ({ page, openApp, device, consoleMonitor, captureScreen })
   await confirmAccountDeletion(page);
   await captureScreen('deleting', { scrollTarget });
 });
+
+test('AI off not synced', async ({ page, openApp, device, captureScreen }) => {
+  await openApp({ settings: { aiConsent: 'granted' } });
+  await pressButton(page, 'Settings');
+  await device.setState({ isOffline: true });
+  await page.getByRole('switch', { name: /AI/ }).click();
+  await pressButton(page, 'Sign out');
+  await captureScreen('sign-out-ai-warning');
+});

@@ -2,9 +2,10 @@ import path from 'node:path';
 import { parseRefKey } from '@faith-journal/domain/bible/verse-ref';
 import { buildEntry } from '@faith-journal/domain/test/build-entry';
 import { pressButton } from '../harness/check-in-steps';
+import { openTab } from '../harness/open-tab';
 import { test } from '../harness/screenshot-fixtures';
 import { getLocalDate } from '../harness/time-zone';
-import { buildSavedVerses, openSavedVerse, pressTab } from '../harness/verse-steps';
+import { buildSavedVerses, openSavedVerse } from '../harness/verse-steps';
 
 const savedVerses = buildSavedVerses({ 'MAT 11:28': null, 'PSA 23:1-6': null });
 
@@ -26,10 +27,10 @@ test('panels', async ({ page, openApp, device, captureScreen }) => {
   await captureScreen('scene-fade');
   await captureScreen('story-end', { scrollTarget: page.getByLabel('Report this story') });
 
-  await pressTab(page, 'Study');
+  await openTab(page, 'Study');
   await captureScreen('study', { scrollTarget: page.getByText('Read it twice') });
 
-  await pressTab(page, 'Prayer');
+  await openTab(page, 'Prayer');
   await captureScreen('prayer', { scrollTarget: page.getByLabel('Pray step by step') });
 });
 
@@ -55,7 +56,7 @@ test('unavailable panels', async ({ page, openApp, device, captureScreen, setMod
 
   await device.setState({ isOffline: true });
   await page.getByRole('radio', { name: 'NLT' }).click();
-  await pressTab(page, 'Study');
+  await openTab(page, 'Study');
   await captureScreen('offline', { scrollTarget: page.getByLabel('Retry') });
 });
 

@@ -1,11 +1,11 @@
 import { pressButton, saveCheckIn } from '../harness/check-in-steps';
 import { expect, test } from '../harness/fixtures';
+import { openTab } from '../harness/open-tab';
 import {
   buildSavedVerses,
   dragCardLeft,
   getVerseCard,
   openSavedVerse,
-  pressTab,
 } from '../harness/verse-steps';
 
 const REFERENCE = 'Psalm 119:150';
@@ -37,20 +37,31 @@ test('acceptance check 5: lists a verse saved on Recommendations in Bible Study'
 
   await pressButton(page, `Save ${reference}`);
   await pressButton(page, 'Done');
-  await pressTab(page, 'Bible Study');
+  await openTab(page, 'Bible Study');
 
   await expect(getVerseCard(page, reference)).toBeVisible();
 });
 
 test('acceptance check 5: removes a verse that is swiped away', async ({ page, openApp }) => {
   await openApp({ savedVerses: buildSavedVerses({ '1PE 5:7': null, 'ISA 26:3': null }) });
-  await pressTab(page, 'Bible Study');
+  await openTab(page, 'Bible Study');
 
   const releaseCard = await dragCardLeft(getVerseCard(page, '1 Peter 5:7'), 160);
   await releaseCard();
 
   await expect(getVerseCard(page, '1 Peter 5:7')).toHaveCount(0);
   await expect(getVerseCard(page, 'Isaiah 26:3')).toBeInViewport({ ratio: 1 });
+});
+
+test('returns a swiped verse to the list when its note is kept', async ({ page, openApp }) => {
+  await openApp({ savedVerses: buildSavedVerses({ '1PE 5:7': 'For the waiting room.' }) });
+  await openTab(page, 'Bible Study');
+  const releaseCard = await dragCardLeft(getVerseCard(page, '1 Peter 5:7'), 160);
+  await releaseCard();
+
+  await pressButton(page, 'Keep');
+
+  await expect(getVerseCard(page, '1 Peter 5:7')).toBeInViewport({ ratio: 1 });
 });
 
 test('acceptance check 9: shows the story on Retry once the model recovers', async ({
