@@ -20,9 +20,9 @@ export function CenteredMessage({
   message,
   children,
 }: CenteredMessageProps): ReactElement {
-  const paddingVertical = useSmallWindow() ? spacing.xs : spacing.xxl;
+  const isSmallWindow = useSmallWindow();
   return (
-    <EntranceView style={[styles.container, { paddingVertical }]}>
+    <EntranceView style={[styles.container, isSmallWindow && styles.compactContainer]}>
       {illustration}
       <AppText role="heading" variant="title" isCentered style={styles.title}>
         {title}
@@ -48,7 +48,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
+    paddingVertical: spacing.xxl,
   },
+  compactContainer: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
   title: { alignSelf: 'stretch' },
   message: { width: '100%', maxWidth: 320, marginTop: -spacing.xs, marginBottom: spacing.sm },
 });
