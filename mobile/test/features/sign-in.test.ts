@@ -4,6 +4,12 @@ import { createTestApp, enterText, pressControl, renderApp } from '../app/render
 import { openSettingsPage } from '../app/settings-steps';
 
 describe('Sign-in', () => {
+  it('shows the app name', async () => {
+    await renderApp({ isSignedIn: false });
+
+    expect(screen.getByRole('heading', { name: 'Faith Mood Journal' })).toBeOnTheScreen();
+  });
+
   it('acceptance check 1: opens Onboarding for a new account', async () => {
     await renderApp({ isSignedIn: false });
 
