@@ -45,7 +45,7 @@ export const PRIVACY_SECTIONS: readonly { title: string; rows: InfoRowProps[] }[
         icon: Sparkles,
         label: 'Anthropic, only with AI on',
         description:
-          'The mood, feelings and full text of check-ins you chose to write with AI, including any names you write. Also the verses you recently received or opened.',
+          'The mood, feelings and full text of check-ins made with AI on (and the one that led you to say yes), including any names you write. Also the verses you recently received or opened.',
       },
       {
         icon: KeyRound,
@@ -80,7 +80,7 @@ export const PRIVACY_SECTIONS: readonly { title: string; rows: InfoRowProps[] }[
         icon: Lock,
         label: 'Never sent to AI',
         description:
-          'Your account details, entry dates, verse notes, drafts, imported entries, or entries you chose to write without AI.',
+          'Your account details, entry dates, verse notes, drafts, imported entries, or other entries made with AI off.',
       },
       {
         icon: EyeOff,
