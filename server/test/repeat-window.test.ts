@@ -54,3 +54,15 @@ it('recommends no passage of 14 days ago when the matcher answers alone', async 
   expect(recommendations).toHaveLength(3);
   expect(recommendations).not.toContainEqual(bestMatch);
 });
+
+it('avoids the passage of an entry that was written today for last month', async () => {
+  const user = await createTestUser({ aiConsent: 'granted' });
+  const entry = buildEntry({
+    localDate: '2026-12-01',
+    createdAt: `${TODAY}T14:00:00.000Z`,
+    recommendations: [{ ref: FIRST_MODEL_REF, reason: 'Peace' }],
+  });
+  await user.api.entries.create.mutate({ syncEpoch: user.syncEpoch, entry });
+
+  expect(await buildDailyRef(user, TODAY)).toEqual(SECOND_MODEL_REF);
+});

@@ -1,17 +1,14 @@
-import { addDays } from '@faith-journal/domain/calendar/local-date';
 import { hasTextOrTags, type Entry } from '@faith-journal/domain/entries/entry';
-import {
-  REPEAT_WINDOW_DAYS,
-  type Recommendation,
-} from '@faith-journal/domain/entries/recommendation';
+import type { Recommendation } from '@faith-journal/domain/entries/recommendation';
 import { matchPassages } from '@faith-journal/domain/passages/match-passages';
 import { isSameReflection } from '@faith-journal/domain/sync/resolve-entry-write';
 import { includesAllWriteIds } from '@faith-journal/domain/sync/write-ids';
+import { getRepeatWindowStart } from '@faith-journal/domain/verses/repeat-window';
 import type { Draft } from '../storage/draft';
 import type { Account } from './account';
 import { readDeviceState } from './device-state';
 import { discardDraft, hasUnsavedContent } from './drafts';
-import { listEntriesInRange } from './entry-queries';
+import { listEntriesCreatedSince } from './entry-queries';
 import { publishWrite } from './publish-write';
 import { sendJobRequest, type RequestResult } from './send-request';
 import { getSettings, updateSettings } from './settings';
@@ -23,9 +20,9 @@ export function matchEntryVerses(
   { storage, store }: Account,
   entry: Pick<Entry, 'id' | 'mood' | 'tags' | 'text'>,
 ): Recommendation[] {
-  const today = store.getState().localDateTime.localDate;
-  const startDate = addDays(today, -REPEAT_WINDOW_DAYS);
-  const recentRefs = listEntriesInRange(storage.entries.getIndex(), startDate, today)
+  const { localDateTime, localeSettings } = store.getState();
+  const minCreatedAt = getRepeatWindowStart(localDateTime.localDate, localeSettings.timeZone);
+  const recentRefs = listEntriesCreatedSince(storage.entries.getIndex(), minCreatedAt)
     .filter(({ id }) => id !== entry.id)
     .flatMap(({ recommendations }) => recommendations.map(({ ref }) => ref));
   return matchPassages(entry, recentRefs);

@@ -8,7 +8,14 @@ import {
   type InsightsRange,
 } from '@faith-journal/domain/insights/calculate-insights';
 import type { EntryIndex } from '../storage/entry-index';
+import { getEntryCreatedAt } from '../storage/entry-key';
 import { sliceKeyRange } from '../storage/sorted-keys';
+
+// The query scans every key. An index is immutable, so its result is valid while the index lives.
+const lastCreationQueryByIndex = new WeakMap<
+  EntryIndex,
+  { minCreatedAt: string; entries: Entry[] }
+>();
 
 export function listEntries(index: EntryIndex, entryKeys: readonly string[]): Entry[] {
   return entryKeys.map(index.getEntry).filter((entry) => entry !== undefined);
@@ -25,6 +32,19 @@ export function listEntriesInRange(
   endDate: LocalDate,
 ): Entry[] {
   return listEntries(index, sliceKeyRange(index.entryKeys, startDate, endDate));
+}
+
+/** Most recently created first. */
+export function listEntriesCreatedSince(index: EntryIndex, minCreatedAt: string): readonly Entry[] {
+  const lastQuery = lastCreationQueryByIndex.get(index);
+  if (lastQuery?.minCreatedAt === minCreatedAt) return lastQuery.entries;
+
+  const entryKeys = index.entryKeys.filter((key) => getEntryCreatedAt(key) >= minCreatedAt);
+  const entries = listEntries(index, entryKeys).sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+  lastCreationQueryByIndex.set(index, { minCreatedAt, entries });
+  return entries;
 }
 
 export function filterEntriesByVerse(entries: readonly Entry[], ref: VerseRef): Entry[] {

@@ -24,3 +24,7 @@ export function getEntryId(entryKey: string): string {
 export function getEntryDate(entryKey: string): LocalDate {
   return entryKey.slice(0, LOCAL_DATE_LENGTH);
 }
+
+export function getEntryCreatedAt(entryKey: string): string {
+  return entryKey.slice(LOCAL_DATE_LENGTH + 1, -UUID_LENGTH - 1);
+}

@@ -129,3 +129,13 @@ it('does not replace pulled verses with a late retry response', async () => {
 
   expect(device.getEntry(entry.id).recState).toBe('ready');
 });
+
+it('avoids the verses of an entry that was just written for last month', () => {
+  const device = createTestDevice();
+  const fields = { localDate: '2026-12-01', mood: 3, tags: ['anxious'] };
+  const [firstVerse] = device.saveEntry(fields).recommendations;
+
+  const { recommendations } = device.saveEntry(fields);
+
+  expect(recommendations.map(({ ref }) => ref)).not.toContainEqual(firstVerse.ref);
+});

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@faith-journal/domain/calendar/local-date';
 import { EntrySchema, type Entry, type EntryRecord } from '@faith-journal/domain/entries/entry';
 import { isTombstone } from '@faith-journal/domain/sync/tombstone';
-import { and, between, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, gte, isNotNull, sql, type SQL } from 'drizzle-orm';
 import * as v from 'valibot';
 import type { Connection } from '../database/database';
 import { decryptJson } from '../database/encryption';
@@ -75,6 +75,11 @@ const selectByDates = createEntryQuery(
   between(entries.localDate, sql.placeholder('startDate'), sql.placeholder('endDate')),
   NEWEST_FIRST,
 );
+const selectByCreationTime = createEntryQuery(
+  'select_entries_by_creation_time',
+  gte(entries.createdAt, sql.placeholder('minCreatedAt')),
+  [desc(entries.createdAt)],
+);
 const selectRecent = createEntryQuery(
   'select_recent_entries',
   isNotNull(entries.localDate),
@@ -107,6 +112,15 @@ export async function listEntriesBetween(
   endDate: LocalDate,
 ): Promise<Entry[]> {
   return excludeTombstones(await selectByDates(transaction, { startDate, endDate }));
+}
+
+/** Returns the most recently created first. */
+export async function listEntriesCreatedSince(
+  transaction: UserTransaction,
+  minCreatedAt: string,
+  limit: number,
+): Promise<Entry[]> {
+  return excludeTombstones(await selectByCreationTime(transaction, { minCreatedAt, limit }));
 }
 
 export function listEntryRecords(

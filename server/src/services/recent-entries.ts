@@ -1,10 +1,10 @@
 import type { VerseRef } from '@faith-journal/domain/bible/verse-ref';
-import { addDays, type LocalDate } from '@faith-journal/domain/calendar/local-date';
+import type { LocalDate } from '@faith-journal/domain/calendar/local-date';
 import type { Entry } from '@faith-journal/domain/entries/entry';
-import { REPEAT_WINDOW_DAYS } from '@faith-journal/domain/entries/recommendation';
+import { getRepeatWindowStart } from '@faith-journal/domain/verses/repeat-window';
 import { getWeekStartDate } from '@faith-journal/domain/verses/summarize-week';
 import type { UserTransaction } from '../database/user-transaction';
-import { listEntriesBetween } from '../repositories/entries';
+import { listEntriesBetween, listEntriesCreatedSince } from '../repositories/entries';
 
 /** Bounds the prompt size and the matcher's time when an import puts many entries on one date. */
 const MAX_ENTRY_COUNT = 100;
@@ -23,10 +23,7 @@ export async function listRecommendedRefs(
   transaction: UserTransaction,
   today: LocalDate,
 ): Promise<VerseRef[]> {
-  const startDate = addDays(today, -REPEAT_WINDOW_DAYS);
-  // After westward travel, an entry can be dated tomorrow.
-  const entries = await listEntriesBetween(transaction, startDate, addDays(today, 1));
-  return entries
-    .slice(0, MAX_ENTRY_COUNT)
-    .flatMap((entry) => entry.recommendations.map(({ ref }) => ref));
+  const minCreatedAt = getRepeatWindowStart(today, transaction.user.timezone);
+  const entries = await listEntriesCreatedSince(transaction, minCreatedAt, MAX_ENTRY_COUNT);
+  return entries.flatMap((entry) => entry.recommendations.map(({ ref }) => ref));
 }
