@@ -74,6 +74,17 @@ describe('a user transaction', () => {
   });
 
   it.each([
+    ['read', runReadTransaction],
+    ['write', runWriteTransaction],
+  ])('rejects with the error of a failed %s', async (_, runTransaction) => {
+    const user = await createTestUser();
+
+    const result = runTransaction(database, user.id, () => Promise.reject(new Error('Failed')));
+
+    await expect(result).rejects.toThrow('Failed');
+  });
+
+  it.each([
     ['a read', runReadTransaction, () => Promise.resolve()],
     ['a failed read', runReadTransaction, () => Promise.reject(new Error('Failed'))],
     ['a write', runWriteTransaction, () => Promise.resolve()],

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-/** Like a pipe of v.string and v.check, at about half its cost in an interpreter such as Hermes. */
+/** Like a pipe of v.string and v.check, at about half its cost under `node --jitless`. */
 export function createStringSchema(
   isValid: (text: string) => boolean,
   message: string | ((text: string) => string),
